@@ -1,0 +1,3 @@
+module hamzaban.app/server
+
+go 1.26.0
