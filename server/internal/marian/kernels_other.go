@@ -1,0 +1,7 @@
+//go:build !amd64
+
+package marian
+
+func listAcceleratedKernels() []*kernelSet {
+	return nil
+}
