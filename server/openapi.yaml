@@ -239,7 +239,7 @@ components:
           nullable: true
         senses:
           type: array
-          description: Commonest first. Definitions are in English.
+          description: Commonest first. A definition is in English, or lists Persian equivalents where no source has one.
           items:
             $ref: "#/components/schemas/Sense"
         synonyms:

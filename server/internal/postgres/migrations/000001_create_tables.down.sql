@@ -1,0 +1,1 @@
+DROP TABLE phrases, dictionary_inflections, dictionary_records, datasets;
