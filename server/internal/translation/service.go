@@ -2,15 +2,21 @@ package translation
 
 import (
 	"context"
+	"fmt"
+	"slices"
 	"strings"
 	"sync/atomic"
 	"time"
 
 	"hamzaban.app/server/internal/textnorm"
+	"hamzaban.app/server/internal/translation/placeholder"
+	"hamzaban.app/server/internal/translation/quantity"
+	"hamzaban.app/server/internal/translation/segment"
 )
 
 // Result is the translation of a text.
 type Result struct {
+	// Text has the lines and paragraphs of the source, except that a hard-wrapped sentence is one line.
 	Text string
 	// Notes explain the phrases of the source that the phrase table translated.
 	Notes []Note
@@ -23,33 +29,138 @@ type Note struct {
 	Phrase, English, Persian string
 }
 
-// Phrase is a row of the phrase table.
-type Phrase struct {
-	English                         []string
-	Written, Spoken                 string
-	Variants                        []string
-	Match, NoteEnglish, NotePersian string
-}
-
 // Service translates whole texts with an Engine. It is safe for concurrent use.
 type Service struct {
 	engine  Engine
-	phrases atomic.Pointer[[]Phrase]
+	phrases atomic.Pointer[phraseTable]
+}
+
+// plannedSegment is a segment of the source with the way to translate it. Layout has no pieces.
+type plannedSegment struct {
+	text   string
+	pieces []plannedPiece
+}
+
+// plannedPiece is translated by its phrase or by its task. With neither, it has no words to translate.
+type plannedPiece struct {
+	piece
+	task *task
 }
 
 // NewService returns a Service with an empty phrase table.
 func NewService(engine Engine) *Service {
-	return &Service{engine: engine}
+	service := &Service{engine: engine}
+	service.SetPhrases(nil)
+	return service
 }
 
 // SetPhrases replaces the phrase table. It may be called while translations run.
 func (s *Service) SetPhrases(phrases []Phrase) {
-	s.phrases.Store(&phrases)
+	table := newPhraseTable(phrases)
+	s.phrases.Store(&table)
 }
 
-// Translate translates text paragraph by paragraph.
+// Translate translates text. It does not call the engine when the phrase table covers all of text.
+// An error wraps the engine's, such as ErrBusy or ErrModelsUnavailable.
 func (s *Service) Translate(ctx context.Context, direction Direction, text string) (Result, error) {
-	ctx = context.WithValue(ctx, startTimeKey{}, time.Now())
-	translations, err := s.engine.TranslateSentences(ctx, direction, strings.Split(textnorm.NormalizeText(text), "\n\n"))
-	return Result{Text: strings.Join(translations, "\n\n")}, err
+	// Spans are protected before normalization, which would change the letters and digits of a URL or a hashtag.
+	var spans placeholder.Table
+	text = quantity.NormalizeDigits(textnorm.NormalizeText(spans.Protect(text)), direction.getSourceLanguage())
+
+	segments, tasks := s.planSegments(direction, text)
+	if err := s.runTasks(context.WithValue(ctx, startTimeKey{}, time.Now()), direction, tasks); err != nil {
+		return Result{}, fmt.Errorf("translate %d sentences: %w", len(tasks), err)
+	}
+
+	var result Result
+	var translation strings.Builder
+	for _, planned := range segments {
+		translation.WriteString(result.assembleSegment(direction, planned))
+	}
+	result.Text = spans.Restore(translation.String())
+	return result, nil
+}
+
+func (s *Service) planSegments(direction Direction, text string) (segments []plannedSegment, tasks []*task) {
+	phrases := *s.phrases.Load()
+	for _, current := range segment.Split(text) {
+		planned := plannedSegment{text: current.Text}
+		if current.IsSentence && strings.ContainsFunc(current.Text, direction.isSourceLetter) {
+			for _, piece := range phrases.splitSentence(direction, current.Text) {
+				var pieceTask *task
+				if piece.phrase == nil && strings.ContainsFunc(piece.text, direction.isSourceLetter) {
+					pieceTask = newTask(direction, prepareSource(direction, strings.TrimSpace(piece.text)))
+					tasks = append(tasks, pieceTask)
+				}
+				planned.pieces = append(planned.pieces, plannedPiece{piece, pieceTask})
+			}
+		}
+		segments = append(segments, planned)
+	}
+	return segments, tasks
+}
+
+// runTasks makes one engine call for each strategy, with all the tasks that still need it.
+func (s *Service) runTasks(ctx context.Context, direction Direction, tasks []*task) error {
+	textCounts := make([]int, len(tasks))
+	for _, strategy := range strategies {
+		var texts []string
+		for index, task := range tasks {
+			taskTexts := task.startAttempt(strategy)
+			texts, textCounts[index] = append(texts, taskTexts...), len(taskTexts)
+		}
+		if len(texts) == 0 {
+			continue
+		}
+		translations, err := s.engine.TranslateSentences(ctx, direction, texts)
+		if err != nil {
+			return err
+		}
+		if len(translations) != len(texts) {
+			return fmt.Errorf("engine returned %d translations for %d texts", len(translations), len(texts))
+		}
+		for index, count := range textCounts {
+			if count > 0 {
+				tasks[index].finishAttempt(translations[:count])
+				translations = translations[count:]
+			}
+		}
+	}
+	return nil
+}
+
+// assembleSegment returns the translation of planned, and adds its notes and unverified numbers to r.
+func (r *Result) assembleSegment(direction Direction, planned plannedSegment) string {
+	if len(planned.pieces) == 0 {
+		return planned.text
+	}
+	clauses := make([]string, len(planned.pieces))
+	for index, piece := range planned.pieces {
+		clause := strings.TrimSpace(piece.text)
+		switch {
+		case piece.phrase != nil:
+			clause = copyFinalMarks(clause, piece.phrase.translation)
+			if note := piece.phrase.note; note != nil {
+				r.Notes = appendUnique(r.Notes, *note)
+			}
+		case piece.task != nil:
+			var unverified []string
+			clause, unverified = piece.task.buildTranslation()
+			r.UnverifiedNumbers = appendUnique(r.UnverifiedNumbers, unverified...)
+		}
+		if _, marks := cutFinalMarks(clause); marks == "" && index < len(clauses)-1 {
+			clause += ","
+		}
+		clauses[index] = clause
+	}
+	return polishSentence(direction, joinClauses(clauses))
+}
+
+func appendUnique[T comparable](list []T, items ...T) []T {
+	for _, item := range items {
+		if !slices.Contains(list, item) {
+			list = append(list, item)
+		}
+	}
+	return list
 }

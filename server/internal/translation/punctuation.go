@@ -1,0 +1,75 @@
+package translation
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"hamzaban.app/server/internal/translation/persian"
+	"hamzaban.app/server/internal/translation/wordset"
+)
+
+// finalMarks can end a sentence or a clause.
+const finalMarks = ".!?؟…۔,،;؛:"
+
+var (
+	englishPunctuation = strings.NewReplacer("؟", "?", "،", ",", "؛", ";", "۔", ".", "«", `"`, "»", `"`, "’", "'", "٪", "%")
+	// clauseStarters are the words that certainly lose their capital after a comma, because no name is among them.
+	clauseStarters = wordset.New(`A An And Are But Can Could Did Do Don't For Go Have He How If In Is It It's Let Let's My No Not Please
+		She So Thank Thanks That That's The Then There They This We We'll What What's When Where Which Who Why Yes You You're Your`)
+)
+
+// cutFinalMarks splits text before the punctuation at its end.
+func cutFinalMarks(text string) (body, marks string) {
+	text = strings.TrimRight(text, " ")
+	body = strings.TrimRight(text, finalMarks+" ")
+	return body, strings.ReplaceAll(text[len(body):], " ", "")
+}
+
+func isQuestion(text string) bool {
+	_, marks := cutFinalMarks(text)
+	return strings.ContainsAny(marks, "?؟")
+}
+
+// copyFinalMarks ends translation with the punctuation that ends source. Where source has none, a question keeps its
+// question mark, and a sign or a chat line gets no period.
+func copyFinalMarks(source, translation string) string {
+	_, sourceMarks := cutFinalMarks(source)
+	body, marks := cutFinalMarks(translation)
+	last, _ := utf8.DecodeLastRuneInString(body)
+	switch {
+	case strings.HasSuffix(body, ".m") && marks == "." && sourceMarks != ".": // the period of "a.m." or "p.m."
+		return translation + sourceMarks
+	case sourceMarks == "" && (isQuestion(translation) || strings.ContainsAny(source[max(0, len(source)-1):], `"'`)):
+		return translation
+	case marks == "" && strings.ContainsRune(`"”»`, last) && strings.ContainsAny(body[max(0, len(body)-4):], ".!?"):
+		return translation // The mark is inside the quotation.
+	}
+	return body + sourceMarks
+}
+
+// joinClauses joins the translations of the parts of one sentence.
+func joinClauses(clauses []string) string {
+	joined := clauses[0]
+	for _, clause := range clauses[1:] {
+		_, marks := cutFinalMarks(joined)
+		if firstWord, _, _ := strings.Cut(clause, " "); clauseStarters[strings.TrimRight(firstWord, finalMarks)] && !strings.ContainsAny(marks, ".!?:") {
+			clause = strings.ToLower(clause[:1]) + clause[1:]
+		}
+		joined += " " + clause
+	}
+	return joined
+}
+
+// polishSentence applies the spelling and punctuation of the target language to a translated sentence.
+func polishSentence(direction Direction, sentence string) string {
+	if direction == EnglishToPersian {
+		return persian.LocalizePunctuation(persian.RestoreZWNJ(sentence))
+	}
+	sentence = englishPunctuation.Replace(sentence)
+	// A word such as iPhone keeps its first letter.
+	if len(sentence) > 1 && unicode.IsLower(rune(sentence[0])) && sentence[0] < utf8.RuneSelf && !unicode.IsUpper(rune(sentence[1])) {
+		return strings.ToUpper(sentence[:1]) + sentence[1:]
+	}
+	return sentence
+}

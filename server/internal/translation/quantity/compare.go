@@ -1,0 +1,150 @@
+package quantity
+
+import (
+	"slices"
+	"strings"
+)
+
+// Comparison is the outcome of checking a translation against its source.
+type Comparison struct {
+	// Text is the translation with its units repaired.
+	Text string
+	// Missing lists the quantities of the source that Text lacks.
+	Missing []Quantity
+	// InventedCount is the count of the numbers and currencies of Text that the source lacks.
+	InventedCount int
+}
+
+// edit replaces the bytes from start to end with text.
+type edit struct {
+	start, end int
+	text       string
+}
+
+// ListRequired returns the quantities that a translation of s must have, in order.
+func (s Sentence) ListRequired() []Quantity {
+	var required []Quantity
+	for _, quantity := range s.quantities {
+		if !quantity.isOptional || quantity.unit != nil && quantity.unit.kind == localCurrency {
+			required = append(required, quantity)
+		}
+	}
+	return required
+}
+
+// IsPhoneNumber reports whether q is a phone, card or account number.
+func (q Quantity) IsPhoneNumber() bool {
+	return q.kind == phoneNumber
+}
+
+// IsSpelled reports whether the number of q is written in words. A time such as "8 و نیم" counts as words.
+func (q Quantity) IsSpelled() bool {
+	return q.isSpelled
+}
+
+// IsSpelledTime reports whether q is a time of day whose minutes are written in words.
+func (q Quantity) IsSpelledTime() bool {
+	return q.isSpelled && q.kind == clockNumber
+}
+
+// IsPrice reports whether q is an amount with a currency.
+func (q Quantity) IsPrice() bool {
+	return q.kind == amountNumber && q.unit.isCurrency()
+}
+
+// HasNumber is false for a unit that stands alone.
+func (q Quantity) HasNumber() bool {
+	return q.kind != noNumber
+}
+
+// Compare checks that translation, which is in language, has the quantities of s. Where a number has the right value
+// and the wrong unit, it repairs the unit.
+func (s Sentence) Compare(translation string, language Language) Comparison {
+	required := s.ListRequired()
+	if len(required) == 0 {
+		return Comparison{Text: translation}
+	}
+	target := Parse(translation)
+	unmatched := slices.Clone(target.quantities)
+	var edits []edit
+	// The strictest test runs first, so that two equal numbers with different units pair up correctly.
+	for _, canPair := range []func(source, candidate Quantity) bool{
+		func(source, candidate Quantity) bool { return source.unit == candidate.unit },
+		func(source, candidate Quantity) bool { return s.agreesOnUnit(source, target, candidate) },
+		func(_, candidate Quantity) bool { return candidate.unit != nil && !candidate.isOptional },
+	} {
+		required = slices.DeleteFunc(required, func(source Quantity) bool {
+			index := slices.IndexFunc(unmatched, func(candidate Quantity) bool {
+				return source.hasValueOf(candidate) && canPair(source, candidate)
+			})
+			if index < 0 {
+				return source.kind == noNumber && target.namesUnit(source.unit)
+			}
+			candidate := unmatched[index]
+			// A price in a local currency is always rewritten, so that "250 Thousand Toman" reads "250,000 tomans".
+			isLocalPrice := source.unit != nil && source.unit.kind == localCurrency && source.unit == candidate.unit && language == English
+			if isLocalPrice || !s.agreesOnUnit(source, target, candidate) {
+				edits = append(edits, edit{candidate.Start, candidate.End, source.Format(language)})
+			}
+			unmatched = slices.Delete(unmatched, index, index+1)
+			return true
+		})
+	}
+	comparison := Comparison{Text: applyEdits(translation, edits), Missing: required}
+	comparison.InventedCount = s.countInventedNumbers(unmatched)
+	if len(edits) > 0 {
+		target = Parse(comparison.Text)
+	}
+	for unit := range target.units {
+		if unit.isCurrency() && !s.namesUnit(unit) {
+			comparison.InventedCount++
+		}
+	}
+	return comparison
+}
+
+func (q Quantity) hasValueOf(other Quantity) bool {
+	return q.value == other.value || q.value != "" && q.value == other.alternateValue || other.value != "" && q.alternateValue == other.value
+}
+
+// agreesOnUnit allows a unit to stand apart from its number on one side, as in "$5 to $10" and "5 تا 10 دلار".
+func (s Sentence) agreesOnUnit(source Quantity, target Sentence, candidate Quantity) bool {
+	switch {
+	case source.unit == candidate.unit:
+		return true
+	case source.unit == nil:
+		// A measure is often spelled in a way that the unit table lacks, so only other kinds count as invented.
+		return s.namesUnit(candidate.unit) || candidate.unit.kind == measure
+	}
+	return candidate.unit == nil && target.namesUnit(source.unit)
+}
+
+func (s Sentence) namesUnit(unit *unit) bool {
+	return s.units[unit] || unit.kind == dayPeriod && s.units[night]
+}
+
+// countInventedNumbers counts the numbers in digits among unmatched that no optional quantity of s accounts for.
+func (s Sentence) countInventedNumbers(unmatched []Quantity) int {
+	count := 0
+	for _, candidate := range unmatched {
+		isImplied := slices.ContainsFunc(s.quantities, func(source Quantity) bool {
+			return source.isOptional && source.hasValueOf(candidate)
+		})
+		if candidate.HasNumber() && !candidate.isSpelled && !isImplied {
+			count++
+		}
+	}
+	return count
+}
+
+func applyEdits(text string, edits []edit) string {
+	slices.SortFunc(edits, func(a, b edit) int { return a.start - b.start })
+	var edited strings.Builder
+	offset := 0
+	for _, edit := range edits {
+		edited.WriteString(text[offset:edit.start])
+		edited.WriteString(edit.text)
+		offset = edit.end
+	}
+	return edited.String() + text[offset:]
+}
