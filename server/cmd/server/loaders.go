@@ -6,34 +6,37 @@ import (
 	"reflect"
 	"time"
 
-	"hamzaban.app/server/internal/embedded"
-	"hamzaban.app/server/internal/modelfiles"
 	"hamzaban.app/server/internal/translation"
 )
 
 const (
+	// modelWaitTimeout is enough to load files that are present. A download goes on while the server listens.
+	modelWaitTimeout   = 5 * time.Second
 	modelRetryInterval = time.Minute
 	// phraseRetryInterval applies while PostgreSQL is down, and phraseReloadInterval picks up a later import.
 	phraseRetryInterval  = 2 * time.Second
 	phraseReloadInterval = time.Minute
 )
 
-// downloadModels retries until the models are loaded or ctx ends, so files that an operator supplies need no restart.
-func downloadModels(ctx context.Context, engine *embedded.Engine, directory, baseURL string, logger *slog.Logger) {
-	for level := slog.LevelError; ; level = slog.LevelDebug {
-		err := modelfiles.Ensure(ctx, directory, baseURL, logger)
-		if err == nil {
-			err = engine.LoadModels(directory)
+// startModelLoading calls loadModels in the background until it succeeds or ctx ends, so files that an operator
+// supplies need no restart. It returns when the first call does, or after modelWaitTimeout.
+func startModelLoading(ctx context.Context, logger *slog.Logger, loadModels func() error) {
+	waitContext, stopWaiting := context.WithTimeout(ctx, modelWaitTimeout)
+	go func() {
+		for level := slog.LevelError; ; level = slog.LevelDebug {
+			err := loadModels()
+			stopWaiting()
+			if err == nil || ctx.Err() != nil {
+				return
+			}
+			logger.Log(ctx, level, "translation models are unavailable: put enfa/ and faen/ in MODEL_DIRECTORY, "+
+				"or set MODEL_BASE_URL to a mirror (see docs/deployment.md)", "error", err)
+			if !sleep(ctx, modelRetryInterval) {
+				return
+			}
 		}
-		if err == nil || ctx.Err() != nil {
-			return
-		}
-		logger.Log(ctx, level, "translation models are unavailable: put enfa/ and faen/ in MODEL_DIRECTORY, "+
-			"or set MODEL_BASE_URL to a mirror (see docs/deployment.md)", "directory", directory, "error", err)
-		if !sleep(ctx, modelRetryInterval) {
-			return
-		}
-	}
+	}()
+	<-waitContext.Done()
 }
 
 type phraseSource interface {

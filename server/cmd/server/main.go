@@ -82,10 +82,13 @@ func run(ctx context.Context) error {
 
 	// Models and phrases that are at hand load before the listener opens, so that the first request finds them.
 	group, ctx := errgroup.WithContext(ctx)
-	if err := engine.LoadModels(settings.ModelDirectory); err != nil {
+	startModelLoading(ctx, logger.With("directory", settings.ModelDirectory), func() error {
 		baseURL := cmp.Or(settings.ModelBaseURL, modelfiles.DefaultBaseURL)
-		go downloadModels(ctx, engine, settings.ModelDirectory, baseURL, logger)
-	}
+		if err := modelfiles.Ensure(ctx, settings.ModelDirectory, baseURL, logger); err != nil {
+			return err
+		}
+		return engine.LoadModels(settings.ModelDirectory)
+	})
 	phrases := &phraseLoader{source: store, setPhrases: translator.SetPhrases, logger: logger}
 	phrases.load(ctx)
 	go phrases.reloadPeriodically(ctx)
