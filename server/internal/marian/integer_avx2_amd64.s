@@ -14,11 +14,11 @@
 	VPMADDWD   Y15, Y14, Y14;         \
 	VPADDD     Y14, sum, sum
 
-// DEQUANTIZE stores sum × Y13 + bias at offset(DI), where R8 points to the biases.
-#define DEQUANTIZE(sum, offset) \
-	VCVTDQ2PS sum, sum;             \
-	VMULPS    Y13, sum, sum;        \
-	VADDPS    offset(R8), sum, sum; \
+// DEQUANTIZE stores sum × Y13 + offset(addends) at offset(DI).
+#define DEQUANTIZE(sum, addends, offset) \
+	VCVTDQ2PS sum, sum;                  \
+	VMULPS    Y13, sum, sum;             \
+	VADDPS    offset(addends), sum, sum; \
 	VMOVUPS   sum, offset(DI)
 
 // QUANTIZE converts eight floats to integers in [-127, 127].
@@ -107,14 +107,14 @@ group:
 	DECQ         CX
 	JNZ          group
 
-	DEQUANTIZE(Y0, 0)
-	DEQUANTIZE(Y1, 32)
-	DEQUANTIZE(Y2, 64)
-	DEQUANTIZE(Y3, 96)
-	DEQUANTIZE(Y4, 128)
-	DEQUANTIZE(Y5, 160)
-	DEQUANTIZE(Y6, 192)
-	DEQUANTIZE(Y7, 224)
+	DEQUANTIZE(Y0, R8, 0)
+	DEQUANTIZE(Y1, R8, 32)
+	DEQUANTIZE(Y2, R8, 64)
+	DEQUANTIZE(Y3, R8, 96)
+	DEQUANTIZE(Y4, R8, 128)
+	DEQUANTIZE(Y5, R8, 160)
+	DEQUANTIZE(Y6, R8, 192)
+	DEQUANTIZE(Y7, R8, 224)
 	ADDQ $1024, DI
 	DECQ DX
 	JNZ  row
@@ -128,91 +128,88 @@ group:
 	VZEROUPPER
 	RET
 
-// Compares 64 inputs into a bit mask, then visits the set bits.
-//
-// func appendPositiveAVX2(output *sparseVector, input *quantizedVector, firstIndex int)
-TEXT ·appendPositiveAVX2(SB), NOSPLIT, $0-24
-	MOVQ  output+0(FP), DI
-	MOVQ  input+8(FP), SI
-	MOVQ  firstIndex+16(FP), R8
-	MOVQ  sparseVector_count(DI), DX
-	LEAQ  256(SI), R9
-	VPXOR Y15, Y15, Y15
+// The frame of accumulateSparseAVX2 lists the positive inputs: their values, then their rows' 16-bit byte offsets.
+// Each list has room for a group of padding.
+#define VALUES 0
+#define OFFSETS 264
 
-mask:
-	VMOVDQU   (SI), Y0
-	VMOVDQU   32(SI), Y1
-	VPCMPGTB  Y15, Y0, Y0
-	VPCMPGTB  Y15, Y1, Y1
-	VPMOVMSKB Y0, AX
-	VPMOVMSKB Y1, BX
-	SHLQ      $32, BX
-	ORQ       BX, AX
-	JZ        next
-
-bit:
-	TZCNTQ  AX, BX
-	MOVBLZX (SI)(BX*1), CX
-	ADDQ    R8, BX
-	MOVB    CX, sparseVector_values(DI)(DX*1)
-	MOVW    BX, sparseVector_indexes(DI)(DX*2)
-	INCQ    DX
-	BLSRQ   AX, AX
-	JNZ     bit
-
-next:
-	ADDQ $64, SI
-	ADDQ $64, R8
-	CMPQ SI, R9
-	JNE  mask
-	MOVQ DX, sparseVector_count(DI)
-	VZEROUPPER
-	RET
-
-// LOAD_ROW sets result to the byte offset of the matrix row of the input at CX + element.
+// LOAD_ROW sets result to the offset of the row of listed input CX + element, and prefetches its next 64 columns.
 #define LOAD_ROW(element, result) \
-	MOVWQZX (sparseVector_indexes+2*element)(SI)(CX*2), result; \
-	SHLQ    $8, result
+	MOVWQZX    (OFFSETS+2*element)(SP)(CX*2), result; \
+	PREFETCHT0 64(BX)(result*1)
 
 // DOT_ROWS interleaves 32 columns of four rows into groups, and multiplies them with the four inputs in Y12.
 // Unpacking works on 128-bit halves, so sumN holds columns 4N to 4N+3 and 4N+16 to 4N+19.
 #define DOT_ROWS(offset, sum0, sum1, sum2, sum3) \
-	VMOVDQU    offset(BX)(R10*1), Y8;       \
-	VMOVDQU    offset(BX)(R11*1), Y14;      \
-	VPUNPCKHBW Y14, Y8, Y9;                 \
-	VPUNPCKLBW Y14, Y8, Y8;                 \
-	VMOVDQU    offset(BX)(R12*1), Y10;      \
-	VMOVDQU    offset(BX)(R13*1), Y14;      \
-	VPUNPCKHBW Y14, Y10, Y11;               \
-	VPUNPCKLBW Y14, Y10, Y10;               \
-	VPUNPCKLWD Y10, Y8, Y14;                \
-	DOT(Y14, Y12, sum0);                    \
-	VPUNPCKHWD Y10, Y8, Y14;                \
-	DOT(Y14, Y12, sum1);                    \
-	VPUNPCKLWD Y11, Y9, Y14;                \
-	DOT(Y14, Y12, sum2);                    \
-	VPUNPCKHWD Y11, Y9, Y14;                \
+	VMOVDQU    offset(BX)(R10*1), Y8;  \
+	VMOVDQU    offset(BX)(R11*1), Y14; \
+	VPUNPCKHBW Y14, Y8, Y9;            \
+	VPUNPCKLBW Y14, Y8, Y8;            \
+	VMOVDQU    offset(BX)(R12*1), Y10; \
+	VMOVDQU    offset(BX)(R13*1), Y14; \
+	VPUNPCKHBW Y14, Y10, Y11;          \
+	VPUNPCKLBW Y14, Y10, Y10;          \
+	VPUNPCKLWD Y10, Y8, Y14;           \
+	DOT(Y14, Y12, sum0);               \
+	VPUNPCKHWD Y10, Y8, Y14;           \
+	DOT(Y14, Y12, sum1);               \
+	VPUNPCKLWD Y11, Y9, Y14;           \
+	DOT(Y14, Y12, sum2);               \
+	VPUNPCKHWD Y11, Y9, Y14;           \
 	DOT(Y14, Y12, sum3)
 
-// DEQUANTIZE_HALVES restores the column order of two sums of DOT_ROWS and stores them.
-#define DEQUANTIZE_HALVES(first, second, lowOffset, highOffset) \
+// ACCUMULATE restores the column order of two sums of DOT_ROWS, scales them and adds them to the output.
+#define ACCUMULATE(first, second, lowOffset, highOffset) \
 	VPERM2I128 $0x20, second, first, Y8; \
 	VPERM2I128 $0x31, second, first, Y9; \
-	DEQUANTIZE(Y8, lowOffset);           \
-	DEQUANTIZE(Y9, highOffset)
+	DEQUANTIZE(Y8, DI, lowOffset);       \
+	DEQUANTIZE(Y9, DI, highOffset)
 
-// Y0 to Y7 hold the sums of 64 columns. Inputs are at most 127, so no 16-bit sum saturates.
+// Lists the positive inputs from bit masks of 64, then sums their rows in Y0 to Y7, 64 columns at a time.
+// The inputs are at most 127, so no 16-bit sum saturates.
 //
-// func multiplySparseAVX2(output *vector, input *sparseVector, matrix *sparseMatrix)
-TEXT ·multiplySparseAVX2(SB), NOSPLIT, $0-24
-	MOVQ         output+0(FP), DI
-	MOVQ         input+8(FP), SI
-	MOVQ         matrix+16(FP), BX
-	MOVQ         sparseVector_count(SI), DX
-	LEAQ         sparseMatrix_bias(BX), R8
-	VBROADCASTSS sparseMatrix_scale(BX), Y13
-	LEAQ         256(BX), R9
+// func accumulateSparseAVX2(output *vector, input *quantizedVector, matrix *sparseMatrix, scale float32)
+TEXT ·accumulateSparseAVX2(SB), 0, $784-28
+	MOVQ  output+0(FP), DI
+	MOVQ  input+8(FP), SI
+	MOVQ  matrix+16(FP), BX
+	VPXOR Y2, Y2, Y2
+	XORQ  DX, DX // The number of listed inputs.
+	XORQ  R8, R8 // The index of the mask's first input.
+
+mask:
+	VMOVDQU   (SI)(R8*1), Y0
+	VMOVDQU   32(SI)(R8*1), Y1
+	VPCMPGTB  Y2, Y0, Y0
+	VPCMPGTB  Y2, Y1, Y1
+	VPMOVMSKB Y0, AX
+	VPMOVMSKB Y1, CX
+	SHLQ      $32, CX
+	ORQ       CX, AX
+	JZ        nextMask
+
+bit:
+	TZCNTQ     AX, CX
+	ADDQ       R8, CX
+	MOVBLZX    (SI)(CX*1), R9
+	MOVB       R9, VALUES(SP)(DX*1)
+	SHLQ       $8, CX
+	MOVW       CX, OFFSETS(SP)(DX*2)
+	PREFETCHT0 (BX)(CX*1)
+	INCQ       DX
+	BLSRQ      AX, AX
+	JNZ        bit
+
+nextMask:
+	ADDQ $64, R8
+	CMPQ R8, $256
+	JNE  mask
+
+	MOVL         $0, VALUES(SP)(DX*1)
+	MOVQ         $0, OFFSETS(SP)(DX*2)
+	VBROADCASTSS scale+24(FP), Y13
 	SET_ONES
+	LEAQ         256(BX), R9
 
 columns:
 	VPXOR Y0, Y0, Y0
@@ -226,7 +223,7 @@ columns:
 	XORQ  CX, CX
 
 group:
-	VPBROADCASTD sparseVector_values(SI)(CX*1), Y12
+	VPBROADCASTD VALUES(SP)(CX*1), Y12
 	LOAD_ROW(0, R10)
 	LOAD_ROW(1, R11)
 	LOAD_ROW(2, R12)
@@ -237,12 +234,11 @@ group:
 	CMPQ         CX, DX
 	JLT          group
 
-	DEQUANTIZE_HALVES(Y0, Y1, 0, 64)
-	DEQUANTIZE_HALVES(Y2, Y3, 32, 96)
-	DEQUANTIZE_HALVES(Y4, Y5, 128, 192)
-	DEQUANTIZE_HALVES(Y6, Y7, 160, 224)
+	ACCUMULATE(Y0, Y1, 0, 64)
+	ACCUMULATE(Y2, Y3, 32, 96)
+	ACCUMULATE(Y4, Y5, 128, 192)
+	ACCUMULATE(Y6, Y7, 160, 224)
 	ADDQ $256, DI
-	ADDQ $256, R8
 	ADDQ $64, BX
 	CMPQ BX, R9
 	JNE  columns
@@ -274,6 +270,16 @@ TEXT ·multiplyRowsAVX2(SB), NOSPLIT, $0-64
 	XORQ   CX, CX
 
 token:
+	LEAQ       12(CX), AX // The rows are scattered, so prefetch that of a later token.
+	CMPQ       AX, DX
+	CMOVQGE    CX, AX
+	MOVWQZX    (R8)(AX*2), AX
+	SHLQ       $8, AX
+	PREFETCHT0 0(BX)(AX*1)
+	PREFETCHT0 64(BX)(AX*1)
+	PREFETCHT0 128(BX)(AX*1)
+	PREFETCHT0 192(BX)(AX*1)
+
 	MOVWQZX      (R8)(CX*2), AX
 	SHLQ         $8, AX
 	VPXOR        Y8, Y8, Y8

@@ -3,17 +3,16 @@ package marian
 import "golang.org/x/sys/cpu"
 
 var avx2Kernels = kernelSet{
-	name:            "avx2",
-	quantize:        quantizeAVX2,
-	multiply:        multiplyAVX2,
-	appendPositive:  appendPositiveAVX2,
-	multiplySparse:  multiplySparseAVX2,
-	multiplyRows:    multiplyRowsAVX2,
-	scoreKeys:       scoreKeysAVX2,
-	applySoftmax:    applySoftmaxAVX2,
-	sumValues:       sumValuesAVX2,
-	updateCell:      updateCellAVX2,
-	addAndNormalize: addAndNormalizeAVX2,
+	name:             "avx2",
+	quantize:         quantizeAVX2,
+	multiply:         multiplyAVX2,
+	accumulateSparse: accumulateSparseAVX2,
+	multiplyRows:     multiplyRowsAVX2,
+	scoreKeys:        scoreKeysAVX2,
+	applySoftmax:     applySoftmaxAVX2,
+	sumValues:        sumValuesAVX2,
+	updateCell:       updateCellAVX2,
+	addAndNormalize:  addAndNormalizeAVX2,
 }
 
 // listAcceleratedKernels returns the kernel sets that the processor supports, fastest first.
@@ -21,8 +20,17 @@ func listAcceleratedKernels() []*kernelSet {
 	if !cpu.X86.HasAVX2 || !cpu.X86.HasBMI1 {
 		return nil
 	}
-	return []*kernelSet{&avx2Kernels}
+	if !cpu.X86.HasAVX512F || !cpu.X86.HasAVX512VNNI {
+		return []*kernelSet{&avx2Kernels}
+	}
+	// The other kernels are limited by memory, so wider registers would gain little.
+	vnniKernels := avx2Kernels
+	vnniKernels.name, vnniKernels.multiply = "avx512-vnni", multiplyVNNI
+	return []*kernelSet{&vnniKernels, &avx2Kernels}
 }
+
+//go:noescape
+func multiplyVNNI(output []vector, input []quantizedVector, matrix *packedMatrix)
 
 //go:noescape
 func quantizeAVX2(output []quantizedVector, input []vector, multiplier float32)
@@ -31,10 +39,7 @@ func quantizeAVX2(output []quantizedVector, input []vector, multiplier float32)
 func multiplyAVX2(output []vector, input []quantizedVector, matrix *packedMatrix)
 
 //go:noescape
-func appendPositiveAVX2(output *sparseVector, input *quantizedVector, firstIndex int)
-
-//go:noescape
-func multiplySparseAVX2(output *vector, input *sparseVector, matrix *sparseMatrix)
+func accumulateSparseAVX2(output *vector, input *quantizedVector, matrix *sparseMatrix, scale float32)
 
 //go:noescape
 func multiplyRowsAVX2(products []int32, input *quantizedVector, table *embeddingTable, tokens []Token)

@@ -5,17 +5,16 @@ import "math"
 // The plain kernels fix the order of every floating-point sum. Their float32(a*b) conversions forbid fused
 // multiply-add, which Go would otherwise use on some processors, so a translation is the same on all of them.
 var plainKernels = kernelSet{
-	name:            "plain",
-	quantize:        quantizePlain,
-	multiply:        multiplyPlain,
-	appendPositive:  appendPositivePlain,
-	multiplySparse:  multiplySparsePlain,
-	multiplyRows:    multiplyRowsPlain,
-	scoreKeys:       scoreKeysPlain,
-	applySoftmax:    applySoftmaxPlain,
-	sumValues:       sumValuesPlain,
-	updateCell:      updateCellPlain,
-	addAndNormalize: addAndNormalizePlain,
+	name:             "plain",
+	quantize:         quantizePlain,
+	multiply:         multiplyPlain,
+	accumulateSparse: accumulateSparsePlain,
+	multiplyRows:     multiplyRowsPlain,
+	scoreKeys:        scoreKeysPlain,
+	applySoftmax:     applySoftmaxPlain,
+	sumValues:        sumValuesPlain,
+	updateCell:       updateCellPlain,
+	addAndNormalize:  addAndNormalizePlain,
 }
 
 // floatConstants are shared with the assembly kernels, which address the fields by name.
@@ -73,32 +72,23 @@ func multiplyPlain(output []vector, input []quantizedVector, matrix *packedMatri
 	}
 }
 
-func dequantize(output []float32, sums []int32, scale float32, bias []float32) {
+func dequantize(output []float32, sums []int32, scale float32, addends []float32) {
 	for i, sum := range sums {
-		output[i] = float32(float32(sum)*scale) + bias[i]
+		output[i] = float32(float32(sum)*scale) + addends[i]
 	}
 }
 
-// appendPositivePlain appends the positive elements of input, whose indexes count from firstIndex.
-func appendPositivePlain(output *sparseVector, input *quantizedVector, firstIndex int) {
+// accumulateSparsePlain adds (ReLU(input)·matrix) × scale to output. It reads only the rows of positive inputs.
+func accumulateSparsePlain(output *vector, input *quantizedVector, matrix *sparseMatrix, scale float32) {
+	var sums [modelDimension]int32
 	for i, value := range input {
 		if value > 0 {
-			output.indexes[output.count], output.values[output.count] = uint16(firstIndex+i), value
-			output.count++
+			for column, weight := range &matrix[i] {
+				sums[column] += int32(value) * int32(weight)
+			}
 		}
 	}
-}
-
-// multiplySparsePlain computes (input·matrix) × scale + bias.
-func multiplySparsePlain(output *vector, input *sparseVector, matrix *sparseMatrix) {
-	var sums [modelDimension]int32
-	for i, index := range input.indexes[:input.count] {
-		value := int32(input.values[i])
-		for column, weight := range &matrix.rows[index] {
-			sums[column] += value * int32(weight)
-		}
-	}
-	dequantize(output[:], sums[:], matrix.scale, matrix.bias[:])
+	dequantize(output[:], sums[:], scale, output[:])
 }
 
 // multiplyRowsPlain computes the dot product of input with the row of each token.

@@ -5,20 +5,19 @@ package marian
 const maxRowCount = maxSourceLength
 
 // workspace holds the intermediate results of a forward pass, so that the pass allocates nothing.
-// The arrays come first and hold no pointer, which keeps them aligned to cache lines.
 type workspace struct {
 	*buffers
 	kernels *kernelSet
 }
 
+// buffers holds no pointer, so the garbage collector does not scan it.
 type buffers struct {
 	state, residual, first, second, third [maxRowCount]vector
 
-	quantized [maxRowCount]quantizedVector
-	hidden    [feedForwardBlockCount][maxRowCount]quantizedVector
-	scores    [maxSourceLength]headScores
-	products  [vocabularySize]int32
-	positive  sparseVector
+	quantized       [maxRowCount]quantizedVector
+	quantizedHidden [maxRowCount]quantizedVector
+	scores          [maxSourceLength]headScores
+	products        [vocabularySize]int32
 }
 
 type network struct {
@@ -94,22 +93,26 @@ func (a *attention) apply(w *workspace, x []vector, getMemory func(row int) atte
 	w.kernels.addAndNormalize(x, residual, a.norm)
 }
 
+// feedForward splits its 1536 hidden units into blocks of 256, whose weights stay in the cache while all rows use them.
 type feedForward struct {
-	// expansion is W1, split by outputs into square blocks that share one input multiplier.
+	// All blocks of expansion (W1) have the same input multiplier.
 	expansion   [feedForwardBlockCount]linear
-	contraction sparseLinear
+	contraction [feedForwardBlockCount]rectifiedLinear
+	outputBias  *vector
 	norm        *layerNorm
 }
 
-// apply computes x = LN(x + ReLU(x·W1 + b1)·W2 + b2).
+// apply computes x = LN(x + b2 + Σ ReLU(x·W1[block] + b1[block])·W2[block]).
 func (f *feedForward) apply(w *workspace, x []vector) {
 	quantized, hidden, residual := w.quantized[:len(x)], w.first[:len(x)], w.residual[:len(x)]
 	w.kernels.quantize(quantized, x, f.expansion[0].inputMultiplier)
-	for block := range f.expansion {
-		f.expansion[block].applyQuantized(w, hidden, quantized)
-		w.kernels.quantize(w.hidden[block][:len(x)], hidden, f.contraction.inputMultiplier)
+	for row := range residual {
+		residual[row] = *f.outputBias
 	}
-	f.contraction.applyQuantized(w, residual, &w.hidden)
+	for block := range feedForwardBlockCount {
+		f.expansion[block].applyQuantized(w, hidden, quantized)
+		f.contraction[block].accumulate(w, residual, hidden)
+	}
 	w.kernels.addAndNormalize(x, residual, f.norm)
 }
 

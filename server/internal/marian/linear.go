@@ -90,3 +90,33 @@ func (l *linear) applyQuantized(w *workspace, output []vector, input []quantized
 		}
 	}
 }
+
+// sparseMatrix holds one contiguous row of weights for each input.
+type sparseMatrix [modelDimension]quantizedVector
+
+// rectifiedLinear computes ReLU(x)·W. ReLU zeroes about four fifths of x, and the rows of those inputs are skipped.
+type rectifiedLinear struct {
+	matrix          *sparseMatrix
+	inputMultiplier float32
+	scale           float32
+}
+
+// packRectifiedLinear packs 256 inputs of stored, without its bias. getStoredInput maps packed indexes to stored ones.
+func packRectifiedLinear(stored storedMatrix, getStoredInput func(int) int) rectifiedLinear {
+	matrix := new(sparseMatrix)
+	for output := range modelDimension {
+		for input := range matrix {
+			matrix[input][output] = stored.getWeight(getStoredInput(input), output)
+		}
+	}
+	return rectifiedLinear{matrix: matrix, inputMultiplier: stored.inputMultiplier, scale: stored.scale}
+}
+
+// accumulate adds to each row of output the image of the same row of input.
+func (l *rectifiedLinear) accumulate(w *workspace, output, input []vector) {
+	quantized := w.quantizedHidden[:len(input)]
+	w.kernels.quantize(quantized, input, l.inputMultiplier)
+	for row := range quantized {
+		w.kernels.accumulateSparse(&output[row], &quantized[row], l.matrix, l.scale)
+	}
+}

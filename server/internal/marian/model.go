@@ -10,13 +10,14 @@ import (
 
 // The architecture is fixed, so array types carry the sizes that the assembly kernels rely on.
 const (
-	modelDimension       = 256
-	headCount            = 8
-	headDimension        = modelDimension / headCount
-	feedForwardDimension = 1536
-	encoderLayerCount    = 6
-	decoderLayerCount    = 2
-	vocabularySize       = 32000
+	modelDimension        = 256
+	headCount             = 8
+	headDimension         = modelDimension / headCount
+	feedForwardDimension  = 1536
+	feedForwardBlockCount = feedForwardDimension / modelDimension
+	encoderLayerCount     = 6
+	decoderLayerCount     = 2
+	vocabularySize        = 32000
 
 	// maxSourceLength is the longest encoder input in tokens, end token included.
 	maxSourceLength = 128
@@ -73,7 +74,8 @@ func Load(paths Paths) (*Model, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Model{vocabulary: vocabulary, shortlist: shortlist, network: network, kernels: selectKernels()}, nil
+	kernels := selectKernels(listAcceleratedKernels())
+	return &Model{vocabulary: vocabulary, shortlist: shortlist, network: network, kernels: kernels}, nil
 }
 
 func parseFile[T any](path string, parse func([]byte) (*T, error)) (*T, error) {

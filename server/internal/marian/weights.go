@@ -87,9 +87,11 @@ func keepOrder(index int) int {
 func readFeedForward(file *tensorFile, prefix string) feedForward {
 	expansion := readMatrix(file, prefix+"W1", modelDimension, file.readFloats(prefix+"b1", feedForwardDimension))
 	contraction := readMatrix(file, prefix+"W2", feedForwardDimension, file.readFloats(prefix+"b2", modelDimension))
-	result := feedForward{contraction: packSparseLinear(contraction), norm: readLayerNorm(file, prefix+"ffn_")}
+	result := feedForward{outputBias: (*vector)(contraction.bias), norm: readLayerNorm(file, prefix+"ffn_")}
 	for block := range result.expansion {
-		result.expansion[block] = packLinear(expansion, keepOrder, func(i int) int { return block*modelDimension + i })
+		getHiddenIndex := func(index int) int { return block*modelDimension + index }
+		result.expansion[block] = packLinear(expansion, keepOrder, getHiddenIndex)
+		result.contraction[block] = packRectifiedLinear(contraction, getHiddenIndex)
 	}
 	return result
 }
