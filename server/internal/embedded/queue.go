@@ -7,17 +7,21 @@ import (
 	"hamzaban.app/server/internal/translation"
 )
 
-// queue hands out sentences round-robin over requests, so a short request waits for one sentence of each other
-// request, however long those are. It also counts the running workers, so that none exits while work arrives.
+// queue hands out sentences in turn from the request with the least work left, so that long texts do not delay short
+// ones, and from the oldest request, so that short ones cannot starve a long text.
+// It also counts the running workers, so that none exits while work arrives.
 type queue struct {
 	maxWorkerCount int
 	maxTokenCount  int
 
-	mutex         sync.Mutex
+	mutex sync.Mutex
+	// requests holds the requests that have waiting tasks, oldest first.
 	requests      []*request
 	sentenceCount int
 	tokenCount    int
 	workerCount   int
+	// oldestCredit is the number of tokens by which the shortest requests have been served more than the oldest.
+	oldestCredit int
 }
 
 func newQueue(maxWorkerCount, maxTokenCount int) *queue {
@@ -28,16 +32,15 @@ func newQueue(maxWorkerCount, maxTokenCount int) *queue {
 // A request may take half of the free capacity, so long texts are refused first and leave room for short ones.
 // An empty queue accepts any request.
 func (q *queue) push(r *request) (newWorkerCount int, err error) {
-	tokenCount := countTokens(r.sources...)
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
-	if len(q.requests) > 0 && tokenCount > (q.maxTokenCount-q.tokenCount)/2 {
+	if len(q.requests) > 0 && r.waitingTokenCount > (q.maxTokenCount-q.tokenCount)/2 {
 		return 0, translation.ErrBusy
 	}
 	q.requests = append(q.requests, r)
-	q.sentenceCount += len(r.sources)
-	q.tokenCount += tokenCount
-	newWorkerCount = min(len(r.sources), q.maxWorkerCount-q.workerCount)
+	q.sentenceCount += len(r.waiting)
+	q.tokenCount += r.waitingTokenCount
+	newWorkerCount = min(len(r.waiting), q.maxWorkerCount-q.workerCount)
 	q.workerCount += newWorkerCount
 	return newWorkerCount, nil
 }
@@ -52,15 +55,13 @@ func (q *queue) pop(isWorkerIdle bool) (next task, found bool) {
 		}
 		return task{}, false
 	}
-	r := q.requests[0]
-	next = task{request: r, index: r.nextIndex}
-	r.nextIndex++
-	q.requests = slices.Delete(q.requests, 0, 1)
-	if r.nextIndex < len(r.sources) {
-		q.requests = append(q.requests, r)
+	if q.oldestCredit > 0 {
+		next = q.takeTask(q.requests[0])
+		q.oldestCredit -= next.countTokens()
+	} else {
+		next = q.takeTask(slices.MinFunc(q.requests, func(a, b *request) int { return a.waitingTokenCount - b.waitingTokenCount }))
+		q.oldestCredit += next.countTokens()
 	}
-	q.sentenceCount--
-	q.tokenCount -= countTokens(r.sources[next.index])
 	return next, true
 }
 
@@ -69,10 +70,22 @@ func (q *queue) cancel(r *request) {
 	r.isCancelled.Store(true)
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
-	q.requests = slices.DeleteFunc(q.requests, func(queued *request) bool { return queued == r })
-	waiting := r.sources[r.nextIndex:]
-	q.sentenceCount -= len(waiting)
-	q.tokenCount -= countTokens(waiting...)
+	for len(r.waiting) > 0 {
+		q.takeTask(r)
+	}
+}
+
+// takeTask removes the first waiting task of r, and r itself with its last task. The caller holds the mutex.
+func (q *queue) takeTask(r *request) task {
+	next := r.waiting[0]
+	r.waiting = r.waiting[1:]
+	r.waitingTokenCount -= next.countTokens()
+	q.tokenCount -= next.countTokens()
+	q.sentenceCount--
+	if len(r.waiting) == 0 {
+		q.requests = slices.DeleteFunc(q.requests, func(queued *request) bool { return queued == r })
+	}
+	return next
 }
 
 func (q *queue) getLength() int {

@@ -1,6 +1,7 @@
 package embedded
 
 import (
+	"slices"
 	"sync/atomic"
 
 	"hamzaban.app/server/internal/marian"
@@ -8,10 +9,10 @@ import (
 
 // request is one call's sentences, which any number of workers translate.
 type request struct {
-	model   *marian.Model
-	sources [][]marian.Token
-	// nextIndex is the first source that no worker has taken. The queue's mutex guards it.
-	nextIndex int
+	model *marian.Model
+	// waiting holds the tasks that no worker has taken. The queue's mutex guards it and waitingTokenCount.
+	waiting           []task
+	waitingTokenCount int
 
 	translations    []string
 	unfinishedCount atomic.Int64
@@ -21,8 +22,15 @@ type request struct {
 }
 
 func newRequest(model *marian.Model, sources [][]marian.Token) *request {
-	r := &request{model: model, sources: sources, translations: make([]string, len(sources)), done: make(chan struct{})}
+	r := &request{model: model, translations: make([]string, len(sources)), done: make(chan struct{})}
 	r.unfinishedCount.Store(int64(len(sources)))
+	for index, source := range sources {
+		next := task{request: r, index: index, source: source}
+		r.waiting = append(r.waiting, next)
+		r.waitingTokenCount += next.countTokens()
+	}
+	// With the longest sentences first, batches stay full and workers finish together.
+	slices.SortStableFunc(r.waiting, func(a, b task) int { return len(b.source) - len(a.source) })
 	return r
 }
 
@@ -30,6 +38,12 @@ func newRequest(model *marian.Model, sources [][]marian.Token) *request {
 type task struct {
 	request *request
 	index   int
+	source  []marian.Token
+}
+
+// countTokens estimates the work of the task. It includes the end token.
+func (t task) countTokens() int {
+	return len(t.source) + 1
 }
 
 func (t task) IsCancelled() bool {
@@ -41,13 +55,4 @@ func (t task) Receive(translation string) {
 	if t.request.unfinishedCount.Add(-1) == 0 {
 		close(t.request.done)
 	}
-}
-
-// countTokens estimates the work of translating sources. It includes each sentence's end token.
-func countTokens(sources ...[]marian.Token) int {
-	tokenCount := len(sources)
-	for _, source := range sources {
-		tokenCount += len(source)
-	}
-	return tokenCount
 }

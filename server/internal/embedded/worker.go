@@ -6,9 +6,9 @@ import (
 	"hamzaban.app/server/internal/marian"
 )
 
-// batchSize is the most sentences that a worker decodes together. Larger batches are no faster,
+// batchSize is the most sentences that a worker decodes together. Larger batches are hardly faster,
 // and they slow each step of a short request that shares them.
-const batchSize = 8
+const batchSize = 16
 
 // runWorker translates until the queue and its own batches are empty. It admits one sentence before each decoding
 // step (continuous batching), so a new request starts without waiting for a batch to end.
@@ -22,7 +22,7 @@ func runWorker(queue *queue) {
 				if batches[model] == nil {
 					batches[model] = model.NewBatch()
 				}
-				batches[model].Add(next.request.sources[next.index], next)
+				batches[model].Add(next.source, next)
 			} else if activeCount == 0 {
 				return
 			}
