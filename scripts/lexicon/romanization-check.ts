@@ -1,35 +1,8 @@
+import { CONSONANT_SOUNDS, NON_JOINING_LETTERS } from "@/src/lib/lexicon/persian/letters";
 import { ZWNJ } from "@/src/lib/text/normalization";
 
-const SOUNDS_OF_LETTERS: [letters: string, pattern: string][] = [
-  ["ب", "b"],
-  ["پ", "p"],
-  ["تط", "t"],
-  ["ثسص", "s"],
-  ["ج", "j"],
-  ["چ", "ch"],
-  ["حه", "h"],
-  ["خ", "kh"],
-  ["د", "d"],
-  ["ذزضظ", "z"],
-  ["ر", "r"],
-  ["ژ", "zh"],
-  ["ش", "sh"],
-  ["غق", "q"],
-  ["ف", "f"],
-  ["ک", "k"],
-  ["گ", "g"],
-  ["ل", "l"],
-  ["م", "m"],
-  ["ن", "n"],
-];
-const CONSONANTS = new Map(
-  SOUNDS_OF_LETTERS.flatMap(([letters, sound]) =>
-    [...letters].map((letter) => [letter, sound] as const),
-  ),
-);
 const SHORT_VOWEL = "[aeo]?";
 const WORD_BOUNDARY = "(?:-y?e|-?o)?[ -]?";
-const NON_JOINING_LETTERS = "اآدذرزژو";
 
 /** Tests whether the letters of persian can be read as romanization. */
 export function isRomanizationConsistent(
@@ -98,7 +71,7 @@ function getLetterPattern(letters: string, index: number): string {
     case "ئ":
       return `(?:['y]?${SHORT_VOWEL})`;
     default: {
-      const sound = CONSONANTS.get(letter) ?? letter.toLowerCase();
+      const sound = CONSONANT_SOUNDS.get(letter) ?? letter.toLowerCase();
       return `(?:${sound}){1,2}${SHORT_VOWEL}`;
     }
   }

@@ -47,6 +47,14 @@ export function listSourceFiles(
     .map((name) => path.join(directory, name));
 }
 
+/** Reads one table of lexicon/grammar/. */
+export function readGrammarRows<Column extends string>(
+  name: string,
+  columns: readonly Column[],
+): TsvRow<Column>[] {
+  return readTsv(path.join(LEXICON_DIRECTORY, "grammar", name), columns);
+}
+
 export function readSourceRows<Kind extends SourceKind>(
   kind: Kind,
 ): SourceRow<Kind>[] {

@@ -49,8 +49,12 @@ export type GrammaticalFeature =
   | "ezafe"
   /** را or its spoken suffix. */
   | "object-marker"
+  /** The spoken suffix for هم. */
+  | "also"
   | "negative"
   | "spoken"
+  /** خواهم, the "will" of the future tense, without its verb. */
+  | "auxiliary"
   /** English 's. */
   | "genitive"
   | "contraction"

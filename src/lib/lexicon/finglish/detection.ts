@@ -1,0 +1,74 @@
+import { findEnglishEntries } from "@/src/lib/lexicon/english/entries";
+import { interpretEnglish } from "@/src/lib/lexicon/english/interpretation";
+import {
+  convertFinglish,
+  LATIN_WORD,
+  PROTECTED_SPAN,
+} from "@/src/lib/lexicon/finglish/conversion";
+import { analyzeFinglishWord } from "@/src/lib/lexicon/finglish/word-analysis";
+import { buildEnglishKey } from "@/src/lib/lexicon/keys";
+import { findRows } from "@/src/lib/lexicon/sorted-table";
+import { getTable } from "@/src/lib/lexicon/word-pack";
+import { detectLanguage } from "@/src/lib/text/language";
+import { segmentWords } from "@/src/lib/text/words";
+
+/** The start of a text decides, so that detection can run on each keystroke. */
+const SAMPLE_LENGTH = 200;
+/** A word with a costlier analysis is no evidence of Persian. */
+const MAX_PERSIAN_COST = 12;
+/** An English word with a costlier analysis is evidence of English. */
+const MAX_AMBIGUOUS_COST = 7;
+
+/** Letters that Finglish rarely has. */
+const ENGLISH_SPELLING = /c[aoulrk]|w|th|ph|x/i;
+
+type WordClass = "persian" | "english" | "ambiguous" | "unknown";
+
+/**
+ * Returns the text in Persian script if it is Finglish, and null if it is
+ * English, Persian script, or too short to tell ("man").
+ */
+export function suggestPersianScript(text: string): string | null {
+  return classifyLatinText(text) === "finglish" ? convertFinglish(text) : null;
+}
+
+export function classifyLatinText(
+  text: string,
+): "finglish" | "english" | "undecided" {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if (detectLanguage(sample) !== "en") return "undecided";
+  const classes = sample
+    .split(PROTECTED_SPAN)
+    .filter((_span, index) => index % 2 === 0)
+    .flatMap(segmentWords)
+    .filter((segment) => LATIN_WORD.test(segment.text))
+    .map((segment) => classifyWord(segment.text));
+  const count = (wordClass: WordClass): number =>
+    classes.filter((actual) => actual === wordClass).length;
+
+  if (count("persian") > count("english") + count("unknown") / 2) return "finglish";
+  return count("english") > count("persian") && classes.length > 1
+    ? "english"
+    : "undecided";
+}
+
+function classifyWord(word: string): WordClass {
+  const analysis = analyzeFinglishWord(word);
+  const cost = analysis?.cost ?? Infinity;
+  if (isEnglishWord(word)) {
+    return cost > MAX_AMBIGUOUS_COST || ENGLISH_SPELLING.test(word) ? "english" : "ambiguous";
+  }
+  // English text names Iranian people and places too.
+  const isName =
+    analysis?.stem.partOfSpeech === "name" ||
+    findEnglishEntries(buildEnglishKey(word)).some(({ partOfSpeech }) => partOfSpeech === "name");
+  if (isName) return "ambiguous";
+  return cost <= MAX_PERSIAN_COST ? "persian" : "unknown";
+}
+
+function isEnglishWord(word: string): boolean {
+  return (
+    findRows(getTable("english-words"), buildEnglishKey(word)).length > 0 ||
+    (word.length > 2 && /['’]/.test(word) && interpretEnglish(word).length > 0)
+  );
+}

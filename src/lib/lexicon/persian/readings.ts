@@ -1,0 +1,136 @@
+import { parseList } from "@/src/lib/lexicon/cells";
+import { findPerson, findTense } from "@/src/lib/lexicon/grammar";
+import type { Analysis } from "@/src/lib/lexicon/persian/morphology";
+import type { Clause, Token } from "@/src/lib/lexicon/persian/sentence";
+import {
+  findVerbGroups,
+  type VerbGroup,
+} from "@/src/lib/lexicon/persian/verb-groups";
+import { findRows } from "@/src/lib/lexicon/sorted-table";
+import { getTable } from "@/src/lib/lexicon/word-pack";
+
+/** A token with the analysis that fits its neighbours. */
+export type Reading = {
+  token: Token;
+  /** Undefined for a number or an unknown word. */
+  analysis: Analysis | undefined;
+  verbGroup: VerbGroup | undefined;
+};
+
+/** How many tokens away a cue word of a homograph may stand. */
+const CUE_DISTANCE = 4;
+const CUE_COST = -10;
+const COMPOUND_READING_COST = -20;
+
+export function selectReadings(clause: Clause): Reading[] {
+  const verbGroups = findVerbGroups(clause);
+  const readings: Reading[] = [];
+  for (const [index, token] of clause.entries()) {
+    const verbGroup = verbGroups.find(
+      (group) => group.firstIndex <= index && index <= group.lastIndex,
+    );
+    let analysis =
+      verbGroup?.verbIndex === index ? verbGroup.verb : token.analyses[0];
+    if (verbGroup?.verbIndex !== index && token.analyses.length > 1) {
+      const cuedStems = findCuedRomanizations(clause, index);
+      const costs = token.analyses.map(
+        (candidate) =>
+          candidate.cost +
+          getSyntaxCost(candidate, clause, index, readings.at(-1)?.analysis) +
+          (cuedStems.includes(candidate.stem.romanization) ? CUE_COST : 0) +
+          (isPartOfLemma(candidate, verbGroup) ? COMPOUND_READING_COST : 0),
+      );
+      analysis = token.analyses[costs.indexOf(Math.min(...costs))];
+    }
+    readings.push({ token, analysis, verbGroup });
+  }
+  return readings;
+}
+
+/** Tests for a finite verb, or a word with the suffix for "to be". */
+export function isPredicate(analysis: Analysis | undefined): boolean {
+  return (
+    analysis !== undefined &&
+    (findTense(analysis.features) !== undefined ||
+      findPerson(analysis.features, "copula") !== undefined ||
+      (analysis.stem.partOfSpeech === "verb" &&
+        analysis.stem.stemClass !== "nominal"))
+  );
+}
+
+function isPartOfLemma(
+  analysis: Analysis,
+  verbGroup: VerbGroup | undefined,
+): boolean {
+  return (
+    verbGroup?.stem.romanization
+      .split(/[ -]/)
+      .includes(analysis.stem.romanization) ?? false
+  );
+}
+
+/** Persian puts the predicate last, and a preposition or numeral before a noun. */
+function getSyntaxCost(
+  analysis: Analysis,
+  clause: Clause,
+  index: number,
+  previous: Analysis | undefined,
+): number {
+  if (clause.length === 1) return 0;
+  const next = clause[index + 1];
+  const nextAnalysis = next?.analyses[0];
+  const isClauseFinal = !next || nextAnalysis?.stem.partOfSpeech === "conj";
+  const isBeforeNoun =
+    next !== undefined &&
+    !isClauseFinal &&
+    next.key !== "را" &&
+    nextAnalysis?.stem.partOfSpeech !== "prep" &&
+    !(nextAnalysis?.stem.partOfSpeech === "verb" && isPredicate(nextAnalysis));
+  const isGoverned =
+    previous?.features.length === 0 &&
+    ["prep", "det", "num"].includes(previous.stem.partOfSpeech);
+
+  if (isPredicate(analysis)) {
+    if (isGoverned && analysis.stem.partOfSpeech === "verb") return 4;
+    if (isClauseFinal) return isPredicate(previous) ? 0 : -2.5;
+    return next.key === "را" || isPredicate(nextAnalysis) ? 2 : 0.5;
+  }
+  if (analysis.features.includes("ezafe")) return isBeforeNoun ? -1 : 3;
+  switch (analysis.stem.partOfSpeech) {
+    case "prep":
+    case "det":
+      return isBeforeNoun || analysis.features.length > 0 ? 0 : 8;
+    case "num":
+      return nextAnalysis?.stem.partOfSpeech === "num" ? -2 : 0;
+    case "particle":
+      return isGoverned ? 4 : 0;
+    default:
+      return 0;
+  }
+}
+
+/** Returns the readings of a homograph that its neighbours call for. */
+function findCuedRomanizations(clause: Clause, index: number): string[] {
+  const key = clause[index]?.key ?? "";
+  const rows = findRows(getTable("persian-homographs"), key);
+  if (rows.length === 0) return [];
+  const nearby = clause.slice(
+    Math.max(0, index - CUE_DISTANCE),
+    index + CUE_DISTANCE + 1,
+  );
+  const hasCue = (cell: string | undefined, tokens: (Token | undefined)[]) =>
+    parseList(cell ?? "").some((cue) =>
+      tokens.some(
+        (token) =>
+          token?.key === cue || token?.analyses[0]?.stem.spelling === cue,
+      ),
+    );
+  return rows
+    .filter(
+      ({ cells: [, , before, after, near] }) =>
+        hasCue(before, [clause[index - 1]]) ||
+        hasCue(after, [clause[index + 1]]) ||
+        hasCue(near, nearby),
+    )
+    .map(({ cells }) => cells[1] ?? "");
+}

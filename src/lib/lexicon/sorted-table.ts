@@ -1,0 +1,84 @@
+/**
+ * Rows of tab-separated cells in one string, each ending in a line feed and
+ * sorted by its first cell, the key. Unlike objects and maps, a string needs no
+ * work when it is loaded.
+ */
+export type SortedTable = string;
+
+export type TableRow = {
+  /** The row's position in the table, by which other tables refer to it. */
+  offset: number;
+  cells: string[];
+};
+
+export function readRow(table: SortedTable, offset: number): TableRow {
+  const line = table.slice(offset, table.indexOf("\n", offset));
+  return { offset, cells: line.split("\t") };
+}
+
+export function findRows(table: SortedTable, key: string): TableRow[] {
+  return findRowsByPrefix(table, `${key}\t`);
+}
+
+export function findRowsByPrefix(
+  table: SortedTable,
+  prefix: string,
+): TableRow[] {
+  return readMatchingRows(table, findLowerBound(table, prefix, 0), prefix);
+}
+
+export function hasKeyPrefix(table: SortedTable, prefix: string): boolean {
+  return table.startsWith(prefix, findLowerBound(table, prefix, 0));
+}
+
+/** Returns the rows whose key is a prefix of text, shortest key first. */
+export function findRowsPrefixing(
+  table: SortedTable,
+  text: string,
+): TableRow[] {
+  const rows: TableRow[] = [];
+  let offset = 0;
+  for (let length = 1; length <= text.length; length++) {
+    const prefix = text.slice(0, length);
+    if (!table.startsWith(prefix, offset)) {
+      offset = findLowerBound(table, prefix, offset);
+      if (!table.startsWith(prefix, offset)) break;
+    }
+    rows.push(...readMatchingRows(table, offset, `${prefix}\t`));
+  }
+  return rows;
+}
+
+function readMatchingRows(
+  table: SortedTable,
+  start: number,
+  prefix: string,
+): TableRow[] {
+  const rows: TableRow[] = [];
+  let offset = start;
+  while (offset < table.length && table.startsWith(prefix, offset)) {
+    rows.push(readRow(table, offset));
+    offset = table.indexOf("\n", offset) + 1;
+  }
+  return rows;
+}
+
+/** Returns the offset of the first row from start that is not below prefix. */
+function findLowerBound(
+  table: SortedTable,
+  prefix: string,
+  start: number,
+): number {
+  let low = start;
+  let high = table.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const rowStart = table.lastIndexOf("\n", middle - 1) + 1;
+    if (table.slice(rowStart, rowStart + prefix.length) < prefix) {
+      low = table.indexOf("\n", middle) + 1;
+    } else {
+      high = rowStart;
+    }
+  }
+  return low;
+}

@@ -1,0 +1,31 @@
+import type { Language } from "@/src/lib/text/language";
+
+export type TextDirection = "ltr" | "rtl";
+
+const DIRECTION_MARKS = { fa: "\u200F", en: "\u200E" } as const;
+/** Matches the start of each paragraph whose first character is not a letter of the language's own script. */
+const AMBIGUOUS_PARAGRAPH_STARTS = {
+  fa: /^(?=[^\u0621-\u064A\u067E-\u06D3\n])/gm,
+  en: /^(?=[^A-Za-z\n]*[\u0600-\u06FF])/gm,
+} as const;
+
+export function getTextDirection(language: Language): TextDirection {
+  return language === "fa" ? "rtl" : "ltr";
+}
+
+/** The physical side on which lines of `language` start. */
+export function getStartSide(language: Language): "left" | "right" {
+  return language === "fa" ? "right" : "left";
+}
+
+/**
+ * Android takes a paragraph's direction from its first strong character, so a
+ * Persian sentence that starts with "Wi-Fi" needs a leading mark. For display
+ * only: the marks must stay out of stored, copied and shared text.
+ */
+export function addDirectionMarks(text: string, language: Language): string {
+  return text.replace(
+    AMBIGUOUS_PARAGRAPH_STARTS[language],
+    DIRECTION_MARKS[language],
+  );
+}
