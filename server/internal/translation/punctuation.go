@@ -64,7 +64,7 @@ func joinClauses(clauses []string) string {
 // polishSentence applies the spelling and punctuation of the target language to a translated sentence.
 func polishSentence(direction Direction, sentence string) string {
 	if direction == EnglishToPersian {
-		return persian.LocalizePunctuation(persian.RestoreZWNJ(sentence))
+		return persian.LocalizePunctuation(persian.StandardizeSpelling(sentence))
 	}
 	sentence = englishPunctuation.Replace(sentence)
 	// A word such as iPhone keeps its first letter.

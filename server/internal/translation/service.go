@@ -38,6 +38,7 @@ type Service struct {
 // plannedSegment is a segment of the source with the way to translate it. Layout has no pieces.
 type plannedSegment struct {
 	text   string
+	quotes quotedSentence
 	pieces []plannedPiece
 }
 
@@ -86,7 +87,8 @@ func (s *Service) planSegments(direction Direction, text string) (segments []pla
 	for _, current := range segment.Split(text) {
 		planned := plannedSegment{text: current.Text}
 		if current.IsSentence && strings.ContainsFunc(current.Text, direction.isSourceLetter) {
-			for _, piece := range phrases.splitSentence(direction, current.Text) {
+			planned.quotes = separateQuotes(current.Text)
+			for _, piece := range phrases.splitSentence(direction, planned.quotes.text) {
 				var pieceTask *task
 				if piece.phrase == nil && strings.ContainsFunc(piece.text, direction.isSourceLetter) {
 					pieceTask = newTask(direction, prepareSource(direction, strings.TrimSpace(piece.text)))
@@ -153,7 +155,7 @@ func (r *Result) assembleSegment(direction Direction, planned plannedSegment) st
 		}
 		clauses[index] = clause
 	}
-	return polishSentence(direction, joinClauses(clauses))
+	return planned.quotes.restoreQuotes(direction, polishSentence(direction, joinClauses(clauses)))
 }
 
 func appendUnique[T comparable](list []T, items ...T) []T {

@@ -1,6 +1,7 @@
 package persian
 
 import (
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -13,43 +14,65 @@ var (
 	wordsAfterMay = wordset.New(`به که این آن است بود برای همان آینده گذشته میلادی`)
 	// suffixes join any word before them.
 	suffixes = wordset.New(`ها های هایی هایم هایت هایش هایمان هایتان هایشان هاست هاش هام هات هامون هاتون هاشون
-		تر تری ترین ترند ترم ایم اید اند ام ات اش
-		آمیز آمیزی انگیز انگیزی پذیر پذیری ناپذیر ناپذیری دهنده دهندگان کننده کنندگان شدگان گذاری گذاران گذار
-		سازی ریزی بندی گیری برداری رسانی زدگی نویسی نویس نگار نگاران طلب طلبانه طلبان خواه خواهان مند مندان مندی
-		العاده المللی الملل`)
+		تر تری ترین ترند ایم اید اند ام ات اش العاده المللی الملل`)
 	// silentHehSuffixes join only a word that ends with heh or yeh. Elsewhere they are words of their own.
 	silentHehSuffixes = wordset.New(`ای ی مان تان شان`)
 	// prefixes join any word after them.
 	prefixes = wordset.New(`بی`)
 	// spelledLetters follow بی in acronyms such as BBC.
 	spelledLetters = wordset.New(`بی سی ام ای اس دی پی تی آی آر`)
-	// compounds are written as one word with a ZWNJ in place of the hyphen of this list.
-	compounds = wordset.New(`آن-ها این-طور آن-طور همین-طور همان-طور این-قدر آن-قدر همین-جا همان-جا هیچ-کس هیچ-وقت هیچ-گاه
-		هیچ-کدام هیچ-یک هیچ-گونه هیچ-چیز هم-اکنون هم-زمان هم-اتاقی هم-کلاسی هم-تیمی هم-وطن رئیس-جمهور نخست-وزیر
-		ریاست-جمهوری دانش-آموز دانش-آموزان دانش-آموزی سه-شنبه پنج-شنبه یک-شنبه میلی-گرم میلی-لیتر میلی-متر سانتی-متر
-		سانتی-گراد ثبت-نام راه-آهن راه-حل راه-اندازی وب-سایت نرم-افزار سخت-افزار تخم-مرغ سیب-زمینی گوجه-فرنگی
-		توت-فرنگی پیش-بینی پیش-نویس پیش-پرداخت کسب-وکار گفت-وگو قطع-نامه توافق-نامه گواهی-نامه بیمه-نامه
-		زمین-لرزه آتش-سوزی آتش-نشانی آتش-نشان آتش-بس دروازه-بان فارغ-التحصیل شگفت-زده هیجان-زده خجالت-زده وحشت-زده
-		دوست-داشتنی دوست-دختر دوست-پسر اسباب-بازی کم-کم یک-طرفه سرگرم-کننده`)
+	// compounds have a ZWNJ in place of the hyphen. Compounds that are also correct with a space are left alone.
+	compounds = wordset.New(`آن-ها سه-شنبه پنج-شنبه یک-شنبه میلی-گرم میلی-لیتر میلی-متر سانتی-متر سانتی-گراد`)
+	// standardSpellings maps the words that the models write without their tanwin or hamza.
+	standardSpellings = indexStandardSpellings(`لطفاً واقعاً تقریباً کاملاً معمولاً اصلاً حتماً قبلاً بعداً فعلاً احتمالاً دقیقاً فوراً اخیراً
+		قطعاً مطمئناً نسبتاً مستقیماً ظاهراً صرفاً مثلاً مجدداً شخصاً رسماً عمدتاً اساساً عملاً موقتاً دائماً مخصوصاً خصوصاً شدیداً عمیقاً
+		تأیید تأخیر تأثیر تأکید تأسیس تأمین تأسف متأسفم متأسفانه متأهل مأمور مأموریت`)
+	// miStems start the verbs that the models write with می attached.
+	miStems = []string{"کن", "کرد", "شود", "شد", "شو", "تون", "توان", "دون", "دانم", "دهد", "خوا", "خور", "گو", "گف", "گیر", "رو", "رف", "زن", "باش", "بین"}
 )
 
-// RestoreZWNJ replaces the spaces that the models write inside words with ZWNJ.
-func RestoreZWNJ(text string) string {
-	words := strings.Split(text, " ")
-	var restored strings.Builder
-	restored.Grow(len(text) + len(ZWNJ)*len(words))
-	restored.WriteString(words[0])
-	for index := 1; index < len(words); index++ {
-		left, right := cutLastLetters(words[index-1]), cutFirstLetters(words[index])
-		isMonth := index > 1 && words[index-2] == "ماه" && left == "می" && !IsLikelyVerb(right)
-		if left != "" && right != "" && !isMonth && isOneWord(left, right) {
-			restored.WriteString(ZWNJ)
-		} else {
-			restored.WriteByte(' ')
-		}
-		restored.WriteString(words[index])
+func indexStandardSpellings(list string) map[string]string {
+	spellings := map[string]string{}
+	for word := range strings.FieldsSeq(list) {
+		spellings[strings.NewReplacer("\u064B", "", "أ", "ا").Replace(word)] = word
 	}
-	return restored.String()
+	return spellings
+}
+
+// StandardizeSpelling restores ZWNJ, which the models cannot write, and the tanwin and hamza that they often omit.
+func StandardizeSpelling(text string) string {
+	words := strings.Split(text, " ")
+	var standard strings.Builder
+	standard.Grow(len(text) + len(ZWNJ)*len(words))
+	for index, word := range words {
+		letters := cutFirstLetters(word)
+		if index > 0 {
+			left := cutLastLetters(words[index-1])
+			isMonth := index > 1 && words[index-2] == "ماه" && left == "می" && !IsLikelyVerb(letters)
+			if left != "" && letters != "" && !isMonth && isOneWord(left, letters) {
+				standard.WriteString(ZWNJ)
+			} else {
+				standard.WriteByte(' ')
+			}
+		}
+		if rest := word[len(letters):]; !strings.HasPrefix(rest, "\u064B") {
+			word = standardizeWord(letters) + rest
+		}
+		standard.WriteString(word)
+	}
+	return standard.String()
+}
+
+func standardizeWord(word string) string {
+	if standard, ok := standardSpellings[word]; ok {
+		return standard
+	}
+	if prefix, verb, ok := strings.Cut(word, "می"); ok && (prefix == "" || prefix == "ن") && hasVerbEnding(verb) {
+		if slices.ContainsFunc(miStems, func(stem string) bool { return strings.HasPrefix(verb, stem) }) {
+			return prefix + "می" + ZWNJ + verb
+		}
+	}
+	return word
 }
 
 func isOneWord(left, right string) bool {

@@ -71,7 +71,7 @@ func indexNumberWords(cardinals, ordinals map[float64]string) map[string]numberW
 	for value, list := range cardinals {
 		for word := range strings.FieldsSeq(list) {
 			words[word] = numberWord{value: value}
-			if word[0] > 'z' && value >= 1 {
+			if isPersian(word) && value >= 1 {
 				words[word+"م"], words[word+"مین"] = numberWord{value, true}, numberWord{value, true}
 			}
 		}
@@ -167,7 +167,7 @@ func (p *parser) readGroupWords(index int) (group amount, next int) {
 		start := p.skipJoiner(next)
 		following, ok := numberWords[p.getText(start)]
 		// Persian joins every part with و. English has "and" only after a hundred.
-		isJoined := p.getText(next) == "و" || p.getText(start) < "{" && (p.getText(next) != "and" || word.value >= 100)
+		isJoined := p.getText(next) == "و" || !isPersian(p.getText(start)) && (p.getText(next) != "and" || word.value >= 100)
 		fits := word.value >= 100 && following.value < 100 || word.value >= 20 && following.value < 10
 		if !ok || !isJoined || !fits || following.value < 1 || p.isArticle(start) {
 			break

@@ -3,6 +3,7 @@ package quantity
 import (
 	"fmt"
 	"regexp"
+	"strconv"
 	"strings"
 )
 
@@ -53,7 +54,7 @@ func (p *parser) readClock(index int) (clock string, next int) {
 func (p *parser) readHour(index int) (hour, next int) {
 	word := numberWords[p.getText(index)]
 	if p.getToken(index).isInteger() {
-		_, _ = fmt.Sscan(strings.TrimLeft(p.getText(index), "0"), &word.value)
+		word.value, _ = strconv.ParseFloat(p.getText(index), 64)
 	}
 	if word.value < 1 || word.value > 23 || word.isOrdinal || p.isArticle(index) {
 		return 0, index
@@ -72,7 +73,7 @@ func (p *parser) readMinutes(index int) (minutes, next int) {
 		if group, end := p.readGroup(index + 1); group.value < 60 && p.getText(end) == "دقیقه" {
 			return int(group.value), end + 1
 		}
-	case p.getText(index) < "{":
+	case !isPersian(p.getText(index)):
 		if group, end := p.readGroupWords(index); group.value >= 10 && group.value < 60 && !group.isOrdinal {
 			return int(group.value), end
 		}

@@ -81,8 +81,8 @@ func (s Sentence) Compare(translation string, language Language) Comparison {
 				return source.kind == noNumber && target.namesUnit(source.unit)
 			}
 			candidate := unmatched[index]
-			// A price in a local currency is always rewritten, so that "250 Thousand Toman" reads "250,000 tomans".
-			isLocalPrice := source.unit != nil && source.unit.kind == localCurrency && source.unit == candidate.unit && language == English
+			// These prices are always rewritten: "250 Thousand Toman" and "250 هزار و 500 تومن" are hard to check.
+			isLocalPrice := source.unit != nil && source.unit.kind == localCurrency && source.unit == candidate.unit
 			if isLocalPrice || !s.agreesOnUnit(source, target, candidate) {
 				edits = append(edits, edit{candidate.Start, candidate.End, source.Format(language)})
 			}
@@ -116,7 +116,12 @@ func (s Sentence) agreesOnUnit(source Quantity, target Sentence, candidate Quant
 		// A measure is often spelled in a way that the unit table lacks, so only other kinds count as invented.
 		return s.namesUnit(candidate.unit) || candidate.unit.kind == measure
 	}
-	return candidate.unit == nil && target.namesUnit(source.unit)
+	return candidate.unit == nil && (candidate.isRangeStart && target.namesUnit(source.unit) || target.hasDetachedUnit(source.unit))
+}
+
+// hasDetachedUnit reports whether s names unit without a number, as in "tomorrow morning at 9".
+func (s Sentence) hasDetachedUnit(unit *unit) bool {
+	return s.detachedUnits[unit] || unit.kind == dayPeriod && s.detachedUnits[night]
 }
 
 func (s Sentence) namesUnit(unit *unit) bool {
@@ -130,7 +135,7 @@ func (s Sentence) countInventedNumbers(unmatched []Quantity) int {
 		isImplied := slices.ContainsFunc(s.quantities, func(source Quantity) bool {
 			return source.isOptional && source.hasValueOf(candidate)
 		})
-		if candidate.HasNumber() && !candidate.isSpelled && !isImplied {
+		if candidate.HasNumber() && (!candidate.isSpelled || candidate.unit.isCurrency()) && !isImplied {
 			count++
 		}
 	}

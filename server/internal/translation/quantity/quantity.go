@@ -5,6 +5,7 @@ package quantity
 import (
 	"strconv"
 	"strings"
+	"unicode/utf8"
 
 	"hamzaban.app/server/internal/translation/wordset"
 )
@@ -29,7 +30,7 @@ const (
 
 var (
 	ordinalSuffixes = wordset.New(`st nd rd th ام م`)
-	rangeWords      = wordset.New(`- – to or تا یا الی`)
+	rangeWords      = wordset.New(`- – to or and تا یا الی و`)
 	minusSigns      = wordset.New(`- − minus منفی منهای`)
 	// compoundHeads form a word that is no quantity with a Persian number before them: سه شنبه is Tuesday.
 	compoundHeads = wordset.New(`شنبه باره راه چرخه چندان جانبه طرفه گانه قلو`)
@@ -51,6 +52,8 @@ type Quantity struct {
 	isSpelled bool
 	// isOptional is true when a translation may leave the number out, as with "one" and "first".
 	isOptional bool
+	// isRangeStart is true for the first number of "5 to 10 dollars", which shares the unit of the second.
+	isRangeStart bool
 	// keepsScale is true for the end of a range such as "2 to 3 thousand", whose scale serves both numbers.
 	keepsScale bool
 }
@@ -59,8 +62,8 @@ type Quantity struct {
 type Sentence struct {
 	text       string
 	quantities []Quantity
-	// units holds every unit that the text names, with or without a number.
-	units map[*unit]bool
+	// units holds every unit that the text names, and detachedUnits those that it names without a number.
+	units, detachedUnits map[*unit]bool
 }
 
 // Parse finds the quantities of text, whose digits NormalizeDigits has normalized.
@@ -87,17 +90,18 @@ func Parse(text string) Sentence {
 func (s *Sentence) appendQuantity(quantity Quantity) {
 	if quantity.unit != nil {
 		if s.units == nil {
-			s.units = map[*unit]bool{}
+			s.units, s.detachedUnits = map[*unit]bool{}, map[*unit]bool{}
 		}
 		s.units[quantity.unit] = true
+		s.detachedUnits[quantity.unit] = s.detachedUnits[quantity.unit] || quantity.kind == noNumber
 	}
 	if quantity.kind == noNumber && quantity.unit.kind != localCurrency && quantity.unit.kind != iranianMonth {
 		return
 	}
-	if count := len(s.quantities); count > 0 && quantity.amount.scale.value > 0 {
+	if count := len(s.quantities); count > 0 && quantity.kind != noNumber {
 		previous, scale := &s.quantities[count-1], quantity.amount.scale.value
-		isRange := rangeWords[strings.TrimSpace(s.text[previous.End:quantity.Start])]
-		if isRange && previous.kind == amountNumber && previous.amount.value*scale < quantity.amount.value {
+		previous.isRangeStart = rangeWords[strings.TrimSpace(s.text[previous.End:quantity.Start])]
+		if previous.isRangeStart && scale > 0 && previous.kind == amountNumber && previous.amount.value*scale < quantity.amount.value {
 			previous.alternateValue, quantity.keepsScale = formatValue(previous.amount.value*scale), true
 		}
 	}
@@ -107,8 +111,7 @@ func (s *Sentence) appendQuantity(quantity Quantity) {
 // readQuantity reads a number with the unit before or after it. firstUnit is the unit at index, if any.
 func (p *parser) readQuantity(index int, firstUnit *unit, afterUnit int) (quantity Quantity, next int) {
 	start := index
-	hasPrefix := firstUnit.isMonth() || firstUnit.isCurrency() && p.getText(index) < "؀" || p.getText(index) == "€"
-	if hasPrefix && (p.getToken(afterUnit).hasDigits() || firstUnit.isMonth() && numberWords[p.getText(afterUnit)].isOrdinal) {
+	if p.isUnitPrefix(index, firstUnit, afterUnit) {
 		start = afterUnit
 	} else {
 		firstUnit = nil
@@ -135,6 +138,19 @@ func (p *parser) readQuantity(index int, firstUnit *unit, afterUnit int) (quanti
 	}
 	quantity.Start, quantity.End = p.tokens[index].start, p.tokens[next-1].end
 	return quantity, next
+}
+
+// isUnitPrefix reports whether unit, which spans the tokens from index to afterUnit, belongs to the number after it,
+// as in "$5", "USD 5", "March 5th" and "مرداد 1403".
+func (p *parser) isUnitPrefix(index int, unit *unit, afterUnit int) bool {
+	number := p.getToken(afterUnit)
+	if unit.isMonth() {
+		form, _ := p.readUnit(afterUnit + 1)
+		isDayOrYear := number.isInteger() && len(number.text) != 3 && len(number.text) <= 4 || numberWords[number.text].isOrdinal
+		return isDayOrYear && form.unit == nil && scaleWords[p.getText(afterUnit+1)].value == 0
+	}
+	isSymbolOrCode := unit.isCurrency() && utf8.RuneCountInString(p.getText(index)) <= 3 && !isPersian(p.getText(index))
+	return isSymbolOrCode && number.hasDigits()
 }
 
 // attachUnit gives quantity, whose number spans the tokens from start to end, the unit that follows it.

@@ -61,6 +61,11 @@ func isLetter(character rune) bool {
 	return persian.IsLetter(character) || unicode.IsLetter(character)
 }
 
+func isPersian(word string) bool {
+	first, _ := utf8.DecodeRuneInString(word)
+	return persian.IsLetter(first)
+}
+
 // parser reads the tokens of one sentence. Its methods take a token index and return the index after what they read.
 type parser struct {
 	text   string

@@ -3,9 +3,6 @@ package quantity
 import (
 	"slices"
 	"strings"
-	"unicode/utf8"
-
-	"hamzaban.app/server/internal/translation/persian"
 )
 
 type unitKind int
@@ -124,15 +121,14 @@ func indexUnitForms() map[string][]unitForm {
 
 // listVariants adds the forms of spelling with a Persian suffix (دلاری, تومنه) and with "of" or ماه beside a month.
 func listVariants(unit *unit, spelling string) []string {
-	first, _ := utf8.DecodeRuneInString(spelling)
 	switch {
 	case spelling == "":
 		return nil
-	case unit.isMonth() && persian.IsLetter(first):
+	case unit.isMonth() && isPersian(spelling):
 		return []string{spelling, spelling + " ماه", spelling + "ماه", "ماه " + spelling}
 	case unit.isMonth():
 		return []string{spelling, "of " + spelling}
-	case persian.IsLetter(first) && !slices.Contains(homographs, spelling):
+	case isPersian(spelling) && !slices.Contains(homographs, spelling):
 		return []string{spelling, spelling + "ی", spelling + "ه"}
 	}
 	return []string{spelling}
