@@ -119,7 +119,9 @@ func TestFinishesRequestInFlightOnShutdown(t *testing.T) {
 	go func() { responses <- sendRequest(s.address, "/fetch?url="+url.QueryEscape(site.URL), "") }()
 	<-hasArrived
 
-	go s.stop()
+	if err := s.command.Process.Signal(os.Interrupt); err != nil {
+		t.Fatal(err)
+	}
 	waitForStatus(t, s.address, "/healthz", 0)
 	close(mayAnswer)
 

@@ -70,7 +70,7 @@ type handlers struct {
 }
 
 // NewRouter returns the handler of all routes.
-func NewRouter(options Options) http.Handler {
+func NewRouter(options Options) chi.Router {
 	h := &handlers{Options: options}
 	router := chi.NewRouter()
 	router.Use(

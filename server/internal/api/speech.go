@@ -26,6 +26,7 @@ func (h *handlers) SynthesizeSpeech(w http.ResponseWriter, r *http.Request) {
 	}
 	w.Header().Set("Content-Type", "audio/wav")
 	w.Header().Set("Content-Length", strconv.Itoa(len(audio)))
+	//nolint:gosec // The body is audio, not markup.
 	_, _ = w.Write(audio) // A write fails only when the client has disconnected.
 }
 

@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"os"
 	"path/filepath"
+	"reflect"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -43,6 +44,11 @@ type Config struct {
 // Load reads the configuration from environment, which is in the format of os.Environ.
 func Load(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		// The library names the struct field, which an operator does not know.
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}

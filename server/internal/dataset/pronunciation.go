@@ -64,7 +64,7 @@ func convertARPAbet(transcription string) string {
 	firstVowelIndex := slices.IndexFunc(phones, isVowel)
 	isPolysyllabic := slices.ContainsFunc(phones[firstVowelIndex+1:], isVowel)
 
-	var ipa string
+	var ipa strings.Builder
 	var consonants []string
 	for index, phone := range phones {
 		symbol, exists := ipaSymbols[phone]
@@ -82,10 +82,10 @@ func convertARPAbet(transcription string) string {
 		if isPolysyllabic {
 			consonants = slices.Insert(consonants, onsetIndex, stressMarks[phone[len(phone)-1]])
 		}
-		ipa += strings.Join(consonants, "") + symbol
+		ipa.WriteString(strings.Join(consonants, "") + symbol)
 		consonants = nil
 	}
-	return ipa + strings.Join(consonants, "")
+	return ipa.String() + strings.Join(consonants, "")
 }
 
 func isOnset(consonants []string) bool {

@@ -2,6 +2,7 @@ package dictionary
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -31,10 +32,38 @@ func listLemmaCandidates(key string) []lemmaCandidate {
 		if !hasSuffix || len(lemma) < 2 {
 			continue
 		}
-		if strings.ContainsAny(rule.suffix[:1], "ei") && doublingStemPattern.MatchString(lemma) {
-			continue
+		isVowelSuffix := rule.replacement == "" && strings.ContainsAny(rule.suffix[:1], "ei")
+		if !isVowelSuffix || !doublingStemPattern.MatchString(lemma) {
+			candidates = append(candidates, lemmaCandidate{key: lemma, partOfSpeech: rule.partOfSpeech})
 		}
-		candidates = append(candidates, lemmaCandidate{key: lemma, partOfSpeech: rule.partOfSpeech})
+		if last := len(lemma) - 1; isVowelSuffix && lemma[last] == lemma[last-1] && doublingStemPattern.MatchString(lemma[:last]) {
+			candidates = append(candidates, lemmaCandidate{key: lemma[:last], partOfSpeech: rule.partOfSpeech})
+		}
 	}
 	return candidates
+}
+
+// selectLemmas returns the entries of which key is a form: first by a listed Inflection, then by one of candidates.
+func selectLemmas(entries []mergedEntry, key string, candidates []lemmaCandidate) []mergedEntry {
+	var listedLemmas, regularLemmas []mergedEntry
+	for _, entry := range entries {
+		index := slices.IndexFunc(candidates, func(candidate lemmaCandidate) bool {
+			return candidate.key == entry.key && entry.hasPartOfSpeech(candidate.partOfSpeech)
+		})
+		switch {
+		case entry.key != key && entry.hasPartOfSpeech(entry.inflectedAs):
+			listedLemmas = append(listedLemmas, entry)
+		case index >= 0 && entry.inflectedAs == "":
+			entry.inflectedAs, entry.isRegularLemma = candidates[index].partOfSpeech, true
+			regularLemmas = append(regularLemmas, entry)
+		}
+	}
+	lemmas := slices.Concat(listedLemmas, regularLemmas)
+	// Every ending but -s tells the part of speech: "booked" is the verb, while "books" may be either.
+	if !strings.HasSuffix(key, "s") {
+		for _, lemma := range lemmas {
+			sortByPartOfSpeech(lemma.Senses, []Sense{{PartOfSpeech: lemma.inflectedAs}})
+		}
+	}
+	return lemmas
 }

@@ -78,6 +78,10 @@ func mergeRecords(records []Record) mergedEntry {
 		}
 	}
 	merged.key = BuildLookupKey(merged.Headword)
+	// WordNet's synonyms of a function word are those of a rare homograph: "I" is not "iodine".
+	if slices.ContainsFunc(records, func(record Record) bool { return record.Source == SourceFunctionWords }) {
+		merged.Synonyms = nil
+	}
 	merged.Synonyms = merged.Synonyms[:min(len(merged.Synonyms), maxSynonymCount)]
 	return merged
 }

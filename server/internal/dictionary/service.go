@@ -37,17 +37,21 @@ func NewService(store Store) *Service {
 // LookUp returns the entry of word, or of its lemma when word is inflected.
 func (s *Service) LookUp(ctx context.Context, language Language, word string) (Entry, error) {
 	exact, lemmas, err := s.findEntries(ctx, language, word)
+	hasCuratedEntry := len(exact) > 0 && exact[0].isCurated
+	if err == nil && language == English && !hasCuratedEntry && len(lemmas) == 0 {
+		lemmas, err = s.findPhrasalVerbs(ctx, word)
+	}
 	switch {
 	case err != nil:
 		return Entry{}, err
 	case len(exact) > 0 && language == English:
 		return resolveHomograph(exact[0], lemmas), nil
-	case len(exact) > 0 && (exact[0].isCurated || len(lemmas) == 0):
+	case hasCuratedEntry:
 		return exact[0].Entry, nil
 	case len(lemmas) > 0:
 		return lemmas[0].Entry, nil
-	case language == English:
-		return s.lookUpPhrasalVerb(ctx, word)
+	case len(exact) > 0:
+		return exact[0].Entry, nil
 	default:
 		return Entry{}, ErrNotFound
 	}
@@ -70,50 +74,37 @@ func (s *Service) findEntries(ctx context.Context, language Language, word strin
 		return nil, nil, fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
 
-	var regularLemmas []mergedEntry
-	for _, entry := range mergeMatches(matches) {
+	entries := mergeMatches(matches)
+	for _, entry := range entries {
 		switch {
-		case entry.inflectedAs != "":
-			if entry.key != key && entry.hasPartOfSpeech(entry.inflectedAs) {
-				lemmas = append(lemmas, entry)
-			}
-		case entry.key == key && foldSpelling(entry.Headword) == foldSpelling(word):
+		case entry.key != key || entry.inflectedAs != "":
+		case foldSpelling(entry.Headword) == foldSpelling(word):
 			exact = slices.Insert(exact, 0, entry)
-		case entry.key == key:
-			exact = append(exact, entry)
 		default:
-			index := slices.IndexFunc(candidates, func(candidate lemmaCandidate) bool {
-				return candidate.key == entry.key && entry.hasPartOfSpeech(candidate.partOfSpeech)
-			})
-			if index >= 0 {
-				entry.inflectedAs, entry.isRegularLemma = candidates[index].partOfSpeech, true
-				regularLemmas = append(regularLemmas, entry)
-			}
+			exact = append(exact, entry)
 		}
 	}
-	return exact, append(lemmas, regularLemmas...), nil
+	return exact, selectLemmas(entries, key, candidates), nil
 }
 
-// lookUpPhrasalVerb resolves a phrase whose first word is inflected, such as "gave up".
-func (s *Service) lookUpPhrasalVerb(ctx context.Context, phrase string) (Entry, error) {
-	verb, particles, isPhrase := strings.Cut(foldSpelling(phrase), " ")
+// findPhrasalVerbs returns the lemmas of a phrase whose first word is inflected, such as "gave up".
+func (s *Service) findPhrasalVerbs(ctx context.Context, phrase string) ([]mergedEntry, error) {
+	firstWord, particles, isPhrase := strings.Cut(foldSpelling(phrase), " ")
 	if !isPhrase {
-		return Entry{}, ErrNotFound
+		return nil, nil
 	}
-	_, lemmas, err := s.findEntries(ctx, English, verb)
+	_, verbs, err := s.findEntries(ctx, English, firstWord)
 	if err != nil {
-		return Entry{}, err
+		return nil, err
 	}
-	for _, lemma := range lemmas {
-		exact, _, err := s.findEntries(ctx, English, lemma.Headword+" "+particles)
-		if err != nil {
-			return Entry{}, err
-		}
-		if len(exact) > 0 {
-			return exact[0].Entry, nil
+	for _, verb := range verbs {
+		entries, _, err := s.findEntries(ctx, English, verb.Headword+" "+particles)
+		entries = slices.DeleteFunc(entries, func(entry mergedEntry) bool { return !entry.hasPartOfSpeech(Verb) })
+		if err != nil || len(entries) > 0 {
+			return entries, err
 		}
 	}
-	return Entry{}, ErrNotFound
+	return nil, nil
 }
 
 // resolveHomograph answers for an English word that is a headword and may also be an inflection, and keeps both

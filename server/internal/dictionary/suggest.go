@@ -28,11 +28,13 @@ var alphabets = map[Language]string{
 // SuggestSpellings returns the headwords that are one edit from word or sound like it, best first. It uses only index
 // lookups by equality, so the result does not depend on the locale of the database.
 func (s *Service) SuggestSpellings(ctx context.Context, language Language, word string) ([]string, error) {
-	key := []rune(BuildLookupKey(word))
-	if len(key) == 0 || len(key) > maxSuggestedKeyLength {
+	key := BuildLookupKey(word)
+	letters := []rune(key)
+	if len(letters) == 0 || len(letters) > maxSuggestedKeyLength {
 		return nil, nil
 	}
-	spellings, err := s.store.FindSpellings(ctx, language, listEdits(key, alphabets[language]), BuildSoundKey(string(key)))
+	soundKey := BuildSoundKey(key)
+	spellings, err := s.store.FindSpellings(ctx, language, listEdits(letters, alphabets[language]), soundKey)
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrUnavailable, err)
 	}
@@ -40,15 +42,16 @@ func (s *Service) SuggestSpellings(ctx context.Context, language Language, word 
 	costs := map[string]float64{}
 	for _, spelling := range spellings {
 		candidateKey := BuildLookupKey(spelling.Headword)
-		distance := measureEditDistance(key, []rune(candidateKey))
-		if distance > maxEditDistance || distance > (len(key)+1)/2 {
+		// A swap of two letters that sound alike counts as half an edit.
+		foldedDistance := measureEditDistance(homophoneReplacer.Replace(key), homophoneReplacer.Replace(candidateKey))
+		cost := float64(measureEditDistance(key, candidateKey)+foldedDistance) / 2
+		if cost > min(maxEditDistance, float64(len(letters))/2) {
 			continue
 		}
-		cost := float64(distance) - frequencyWeight*math.Log1p(float64(spelling.Frequency))
-		if BuildSoundKey(candidateKey) == BuildSoundKey(string(key)) {
+		if BuildSoundKey(candidateKey) == soundKey {
 			cost -= soundBonus
 		}
-		costs[spelling.Headword] = cost
+		costs[spelling.Headword] = cost - frequencyWeight*math.Log1p(float64(spelling.Frequency))
 	}
 	suggestions := slices.SortedFunc(maps.Keys(costs), func(a, b string) int {
 		return cmp.Or(cmp.Compare(costs[a], costs[b]), cmp.Compare(a, b))
@@ -78,7 +81,8 @@ func listEdits(key []rune, alphabet string) []string {
 }
 
 // measureEditDistance returns the optimal string alignment distance, in which a transposition is one edit.
-func measureEditDistance(a, b []rune) int {
+func measureEditDistance(first, second string) int {
+	a, b := []rune(first), []rune(second)
 	distances := make([][]int, len(a)+1)
 	for i := range distances {
 		distances[i] = make([]int, len(b)+1)

@@ -43,11 +43,14 @@ func (s *Store) Close() {
 }
 
 // FindRecords implements dictionary.Store.
+//
+// The subquery around the array hides its length from the planner, which then keeps one plan. Planning each call takes
+// longer than running it.
 func (s *Store) FindRecords(ctx context.Context, language dictionary.Language, keys []string, formKey string) ([]dictionary.Match, error) {
 	const query = `
 		SELECT source, frequency, entry, part_of_speech
 		FROM (
-			SELECT unnest($2::text[]), ''
+			SELECT unnest((SELECT $2::text[])), ''
 			UNION
 			SELECT lemma_key, part_of_speech FROM dictionary_inflections WHERE form_key = $3 AND language = $1
 		) AS keys (lookup_key, part_of_speech)
@@ -66,7 +69,7 @@ func (s *Store) FindSpellings(ctx context.Context, language dictionary.Language,
 	const query = `
 		SELECT (array_agg(headword ORDER BY frequency DESC))[1], sum(frequency)
 		FROM dictionary_records
-		WHERE (lookup_key = ANY($2) OR sound_key = $3) AND language = $1
+		WHERE (lookup_key = ANY((SELECT $2::text[])::text[]) OR sound_key = $3) AND language = $1
 		GROUP BY lookup_key`
 	return queryRows(ctx, s.pool, pgx.RowToStructByPos[dictionary.Spelling], query, language, keys, soundKey)
 }

@@ -79,8 +79,6 @@ func escapeText(text string) string {
 }
 
 // setWAVSizes replaces the placeholder sizes that espeak-ng writes to a pipe, which players take for hours of audio.
-//
-//nolint:gosec // maxAudioBytes keeps the sizes within uint32.
 func setWAVSizes(audio []byte) error {
 	if len(audio) < wavHeaderBytes || !bytes.HasPrefix(audio, []byte("RIFF")) {
 		return fmt.Errorf("espeak-ng wrote %d bytes that are not a WAV file", len(audio))

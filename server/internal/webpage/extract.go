@@ -14,10 +14,12 @@ import (
 	"github.com/gabriel-vasile/mimetype"
 	"golang.org/x/net/html"
 	"golang.org/x/net/html/charset"
+
+	"hamzaban.app/server/internal/textnorm"
 )
 
 var (
-	blankLinesPattern = regexp.MustCompile(`\n\s*\n`)
+	blankLinesPattern = regexp.MustCompile(`\n{3,}`)
 	blockTags         = strings.Fields("p div h1 h2 h3 h4 h5 h6 blockquote ul ol dl table pre section figure")
 )
 
@@ -40,11 +42,11 @@ func extractArticle(body []byte, contentType string) (Article, error) {
 	if !strings.ContainsFunc(text, unicode.IsLetter) {
 		return Article{}, ErrNoReadableText
 	}
-	return Article{Title: strings.Join(strings.Fields(article.Title()), " "), Text: text}, nil
+	return Article{Title: textnorm.NormalizeText(strings.Join(strings.Fields(article.Title()), " ")), Text: text}, nil
 }
 
-// decodePage converts body to UTF-8. Without a charset in the header, mimetype reads further into the page for one
-// than the charset package does.
+// decodePage converts body to UTF-8. Without a charset in the header, mimetype takes a page that starts in ASCII for
+// UTF-8, where the charset package would take it for windows-1252.
 func decodePage(body []byte, contentType string) ([]byte, error) {
 	if _, parameters, _ := mime.ParseMediaType(contentType); parameters["charset"] == "" {
 		contentType = mimetype.Detect(body).String()
@@ -64,5 +66,5 @@ func renderText(article *html.Node) string {
 			node.Parent.InsertBefore(&html.Node{Type: html.ElementNode, Data: node.Data}, node.NextSibling)
 		}
 	}
-	return strings.TrimSpace(blankLinesPattern.ReplaceAllLiteralString(render.InnerText(article), "\n\n"))
+	return blankLinesPattern.ReplaceAllLiteralString(textnorm.NormalizeText(render.InnerText(article)), "\n\n")
 }

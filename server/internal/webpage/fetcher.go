@@ -44,7 +44,7 @@ var (
 // Article is the readable content of a page.
 type Article struct {
 	Title string
-	// Text has a blank line between paragraphs.
+	// Text is normalized, and has a blank line between paragraphs.
 	Text string
 }
 
