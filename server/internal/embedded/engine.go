@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"os"
 	"runtime"
 	"runtime/debug"
 	"strings"
@@ -18,6 +19,10 @@ import (
 
 // queueTokensPerWorker sizes the queue to about two seconds of work, far below the app's request timeout.
 const queueTokensPerWorker = 24_000
+
+// gcPercent replaces Go's default of 100, which would let garbage grow as large as the models. They hold
+// almost no pointers, so the additional collections cost little.
+const gcPercent = 40
 
 type modelSet map[translation.Direction]*marian.Model
 
@@ -35,7 +40,11 @@ func New(logger *slog.Logger) *Engine {
 }
 
 // LoadModels loads both directions from directory. It may be called while the engine serves requests.
+// The models then dominate the heap, so it also lowers the process's garbage collection target, unless GOGC is set.
 func (e *Engine) LoadModels(directory string) error {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
+	}
 	startTime := time.Now()
 	models := modelSet{}
 	for _, direction := range []translation.Direction{translation.EnglishToPersian, translation.PersianToEnglish} {

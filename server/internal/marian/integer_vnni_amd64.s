@@ -62,6 +62,7 @@ panel:
 	ADDQ R11, DI
 	MOVQ input_base+24(FP), SI
 	MOVQ input_len+32(FP), DX
+	XORQ R12, R12
 
 rows:
 	MOVQ R9, BX
@@ -74,6 +75,9 @@ rows:
 	START_ROW(3, Z12, Z13, Z14, Z15)
 
 fourRows:
+	PREFETCHT1 16384(R9)(R12*1) // Every four tiles fetch the next panel into the L2 cache.
+	ADDL       $64, R12
+	ANDL       $16383, R12
 	LOAD_GROUP
 	DOT_ROW(0, Z0, Z1, Z2, Z3)
 	DOT_ROW(1, Z4, Z5, Z6, Z7)

@@ -19,8 +19,9 @@ const (
 	decoderLayerCount     = 2
 	vocabularySize        = 32000
 
-	// maxSourceLength is the longest encoder input in tokens, end token included.
-	maxSourceLength = 128
+	// maxSourceLength is the longest encoder input in tokens, end token included. The models accept more,
+	// but from about 100 tokens they start to omit clauses.
+	maxSourceLength = 80
 )
 
 // Token is an index into a model's vocabulary.

@@ -11,7 +11,7 @@ func loadNetwork(path string) (*network, error) {
 	if err != nil {
 		return nil, err
 	}
-	defer func() { _ = source.Close() }()
+	defer source.Close()
 	info, err := source.Stat()
 	if err != nil {
 		return nil, err

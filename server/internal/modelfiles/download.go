@@ -65,7 +65,7 @@ func verifyFile(file modelFile) error {
 	if err != nil {
 		return err
 	}
-	defer func() { _ = content.Close() }()
+	defer content.Close()
 	return copyVerified(io.Discard, content, file)
 }
 
@@ -99,7 +99,7 @@ func (d downloader) downloadFile(ctx context.Context, file modelFile) error {
 	if err != nil {
 		return err
 	}
-	defer func() { _ = response.Body.Close() }()
+	defer response.Body.Close()
 	if response.StatusCode != http.StatusOK {
 		return fmt.Errorf("GET %s: %s", request.URL.Redacted(), response.Status)
 	}
@@ -142,7 +142,7 @@ func (r *observedReader) Read(buffer []byte) (int, error) {
 
 // writeAtomically creates path only if write succeeds, so no reader ever sees a partial or unverified file.
 func writeAtomically(path string, write func(io.Writer) error) error {
-	if err := os.MkdirAll(filepath.Dir(path), 0o755); err != nil {
+	if err := os.MkdirAll(filepath.Dir(path), 0o755); err != nil { //nolint:gosec // The models are public, and another user may run the server.
 		return err
 	}
 	temporary, err := os.CreateTemp(filepath.Dir(path), filepath.Base(path)+".*.partial")
