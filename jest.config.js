@@ -12,7 +12,12 @@ function createPlatformProject(platform) {
     ],
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro bundles the source. In the compiled build, Babel does not recognize the worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     modulePathIgnorePatterns,
   };
 }
