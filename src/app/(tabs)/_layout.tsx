@@ -1,0 +1,15 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactElement } from "react";
+
+import { TabBar } from "@/src/lib/components/tab-bar";
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ClearHistoryButton } from "@/src/lib/components/saved/clear-history-button";
+import { EntryList } from "@/src/lib/components/saved/entry-list";
+import { SavedFilters } from "@/src/lib/components/saved/saved-filters";
+import { Screen } from "@/src/lib/components/screen";
+import { SearchField } from "@/src/lib/components/text-field";
+import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
+import { prepareSearch, type SavedFilter } from "@/src/lib/stores/saved-list";
+
+export default function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { loadRecords } = useStoreActions("saved");
+  const hasEntries = useStoreState("saved", ({ entries }) =>
+    entries.some((entry) => !entry.isOpen),
+  );
+  const [filter, setFilter] = useState<SavedFilter>({
+    segment: "history",
+    kind: "all",
+    query: "",
+  });
+  const changeFilter = (changes: Partial<SavedFilter>): void =>
+    setFilter({ ...filter, ...changes });
+
+  return (
+    <Screen
+      isTab
+      title={t("tabs.saved")}
+      actions={filter.segment === "history" && <ClearHistoryButton />}
+      footer={
+        hasEntries && (
+          <SearchField
+            label={t("saved.search")}
+            value={filter.query}
+            onChangeText={(query) => changeFilter({ query })}
+            onFocus={() => void loadRecords().then(prepareSearch)}
+          />
+        )
+      }
+    >
+      <SavedFilters
+        filter={filter}
+        hasEntries={hasEntries}
+        onChange={changeFilter}
+      />
+      <EntryList
+        filter={filter}
+        onResetFilter={() => changeFilter({ kind: "all", query: "" })}
+      />
+    </Screen>
+  );
+}

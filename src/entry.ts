@@ -1,0 +1,7 @@
+import { requireHttpsUrl } from "@/src/lib/services/api-url";
+import { createDeviceServices } from "@/src/lib/services/adapters/device-services";
+import { registerApp } from "@/src/register-app";
+
+registerApp(
+  createDeviceServices(requireHttpsUrl(process.env.EXPO_PUBLIC_API_URL)),
+);

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/lib/components/app-text";
+import { StarMark } from "@/src/lib/components/star-mark";
+import { SPACING } from "@/src/lib/theme";
+
+interface EmptyStateProps extends PropsWithChildren {
+  message: string;
+  detail?: string;
+}
+
+/** Fills the free space of a scrolling screen. Its children are the way on, usually one button. */
+export function EmptyState({
+  message,
+  detail,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <StarMark />
+      <View style={styles.texts}>
+        <AppText size="subtitle" align="center">
+          {message}
+        </AppText>
+        {detail && (
+          <AppText color="textMuted" align="center">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+  },
+  texts: { alignSelf: "stretch", gap: SPACING.sm },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement, RefObject } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput, View } from "react-native";
+
+import { Card } from "@/src/lib/components/card";
+import { CharacterCounter } from "@/src/lib/components/character-counter";
+import { IconButton } from "@/src/lib/components/icon-button";
+import { TextField } from "@/src/lib/components/text-field";
+import { useInterfaceLanguage } from "@/src/lib/hooks/use-appearance";
+import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
+import { countCodePoints } from "@/src/lib/text/length";
+import { SPACING } from "@/src/lib/theme";
+
+const MAX_LENGTH_FOR_LARGE_TYPE = 80;
+
+interface SourceCardProps {
+  inputRef: RefObject<TextInput | null>;
+}
+
+/** With SourceCounter, the only component that renders on every keystroke. */
+function SourceInput({ inputRef }: SourceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const interfaceLanguage = useInterfaceLanguage();
+  const { editText } = useStoreActions("translator");
+  const text = useStoreState("translator", (state) => state.text);
+  const sourceLang = useStoreState("translator", (state) => state.sourceLang);
+  const hasOutput = useStoreState(
+    "translator",
+    (state) => state.output.status !== "none",
+  );
+  return (
+    <TextField
+      ref={inputRef}
+      multiline
+      label={t("translate.input")}
+      placeholder={t(`translate.placeholder.${sourceLang}`)}
+      language={text === "" ? interfaceLanguage : sourceLang}
+      size={text.length > MAX_LENGTH_FOR_LARGE_TYPE ? "subtitle" : "title"}
+      value={text}
+      onChangeText={editText}
+      style={[styles.input, hasOutput ? styles.shortInput : styles.tallInput]}
+    />
+  );
+}
+
+function SourceCounter(): ReactElement {
+  const count = useStoreState("translator", (state) =>
+    countCodePoints(state.text),
+  );
+  return <CharacterCounter count={count} />;
+}
+
+export function SourceCard({ inputRef }: SourceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { editText, pasteText } = useStoreActions("translator");
+  const isEmpty = useStoreState("translator", (state) => state.text === "");
+  return (
+    <Card>
+      <SourceInput inputRef={inputRef} />
+      <View style={styles.toolbar}>
+        <IconButton
+          icon="paste"
+          label={t("common.paste")}
+          onPress={() => void pasteText()}
+        />
+        <IconButton
+          icon="close"
+          label={t("translate.clear")}
+          disabled={isEmpty}
+          onPress={() => editText("")}
+        />
+        <View style={styles.counter}>
+          <SourceCounter />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+  tallInput: { minHeight: 132, maxHeight: 220 },
+  shortInput: { minHeight: 64, maxHeight: 132 },
+  toolbar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
+  counter: { flex: 1, alignItems: "flex-end", paddingHorizontal: SPACING.md },
+});
