@@ -1,0 +1,3 @@
+import { prepareDatabase } from "@/scripts/tooling/commands";
+
+void prepareDatabase();
