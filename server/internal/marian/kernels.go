@@ -32,7 +32,7 @@ func selectKernels(candidates []*kernelSet) *kernelSet {
 // passesSelfTest compares the dense product, which has a version for each instruction set, with its plain twin
 // on this processor.
 func passesSelfTest(kernels *kernelSet) bool {
-	const rowCount = 7 // One tile of four rows and the longest remainder.
+	const rowCount = 7                    // One tile of four rows and the longest remainder.
 	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // The self-test needs reproducible data, not secrets.
 	matrix := packLinear(generateMatrix(random), keepOrder, keepOrder).matrix
 	var input [rowCount]quantizedVector
