@@ -122,7 +122,7 @@ func newMetricsRegistry(engine *embedded.Engine) *prometheus.Registry {
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		prometheus.NewGaugeFunc(prometheus.GaugeOpts{
 			Name: "hamzaban_translation_queue_length",
-			Help: "Length of the embedded engine's queue.",
+			Help: "Sentences that wait for a worker of the embedded engine.",
 		}, func() float64 { return float64(engine.QueueLength()) }),
 		prometheus.NewGaugeFunc(prometheus.GaugeOpts{
 			Name: "hamzaban_translation_models_ready",

@@ -73,7 +73,7 @@ var partOfSpeechNames = map[string]string{
 	"adj": dictionary.Adjective, "adv": dictionary.Adverb, "pron": "pronoun", "det": "determiner",
 	"article": "determiner", "prep": "preposition", "postp": "preposition", "conj": "conjunction", "num": "numeral",
 	"interj": "interjection", "intj": "interjection", "prep_phrase": "phrase", "proverb": "phrase",
-	"contraction": "phrase", "noun": dictionary.Noun, "verb": dictionary.Verb, "particle": "particle", "name": "name",
+	"contraction": "phrase", "noun": dictionary.Noun, "verb": dictionary.Verb, "particle": "particle", "name": dictionary.Name,
 	"phrase": "phrase",
 }
 

@@ -116,7 +116,7 @@ func parseWordNetSense(line string, synsetLines map[string]string) (wordNetSense
 	sense.gloss = gloss
 	sense.partOfSpeech = partOfSpeechNames[suffix]
 	if isInstance := slices.Contains(fields, "@i"); isInstance {
-		sense.partOfSpeech = "name"
+		sense.partOfSpeech = dictionary.Name
 	}
 	return sense, nil
 }
@@ -130,7 +130,7 @@ func buildWordNetRecord(senses []wordNetSense) dictionary.Record {
 		senseCounts[sense.partOfSpeech]++
 		record.Frequency += sense.tagCount
 	}
-	senseCounts["name"] = 0 // Many namesakes do not make a word a name.
+	senseCounts[dictionary.Name] = 0 // Many namesakes do not make a word a name.
 	slices.SortFunc(senses, func(a, b wordNetSense) int {
 		return cmp.Or(
 			tagCounts[b.partOfSpeech]-tagCounts[a.partOfSpeech],

@@ -29,6 +29,7 @@ const (
 	Verb      = "verb"
 	Adjective = "adjective"
 	Adverb    = "adverb"
+	Name      = "name"
 )
 
 // Entry describes a headword. Its JSON encoding is the stored format.

@@ -14,7 +14,7 @@ type lemmaCandidate struct {
 // suffixRules are WordNet's rules of detachment, and the possessive.
 var suffixRules = []struct{ suffix, replacement, partOfSpeech string }{
 	{"s", "", Noun}, {"ses", "s", Noun}, {"xes", "x", Noun}, {"zes", "z", Noun}, {"ches", "ch", Noun},
-	{"shes", "sh", Noun}, {"men", "man", Noun}, {"ies", "y", Noun}, {"'s", "", Noun}, {"'s", "", "name"},
+	{"shes", "sh", Noun}, {"men", "man", Noun}, {"ies", "y", Noun}, {"'s", "", Noun}, {"'s", "", Name},
 	{"s", "", Verb}, {"ies", "y", Verb}, {"es", "", Verb}, {"ed", "e", Verb}, {"ed", "", Verb},
 	{"ing", "e", Verb}, {"ing", "", Verb},
 	{"er", "e", Adjective}, {"er", "", Adjective}, {"est", "e", Adjective}, {"est", "", Adjective},

@@ -78,8 +78,9 @@ func mergeRecords(records []Record) mergedEntry {
 		}
 	}
 	merged.key = BuildLookupKey(merged.Headword)
-	// WordNet's synonyms of a function word are those of a rare homograph: "I" is not "iodine".
-	if slices.ContainsFunc(records, func(record Record) bool { return record.Source == SourceFunctionWords }) {
+	// WordNet's synonyms of a function word or a name are often those of a homograph: "I" is not "iodine".
+	isFunctionWord := slices.ContainsFunc(records, func(record Record) bool { return record.Source == SourceFunctionWords })
+	if isName := len(merged.Senses) > 0 && merged.Senses[0].PartOfSpeech == Name; isName || isFunctionWord {
 		merged.Synonyms = nil
 	}
 	merged.Synonyms = merged.Synonyms[:min(len(merged.Synonyms), maxSynonymCount)]
