@@ -4,7 +4,11 @@ import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { readGrammarRows, readSourceRows, SOURCE_COLUMNS } from "@/scripts/lexicon/source-tables";
+import {
+  readGrammarRows,
+  readSourceRows,
+  SOURCE_COLUMNS,
+} from "@/scripts/lexicon/source-tables";
 import { buildEnglishTables } from "@/scripts/lexicon/word-pack/english-tables";
 import { listPersianEntries } from "@/scripts/lexicon/word-pack/persian-entries";
 import { buildPersianTables } from "@/scripts/lexicon/word-pack/persian-tables";
@@ -21,10 +25,17 @@ function writeJson(name: string, value: unknown): void {
 }
 
 const persianRows = readSourceRows("persian");
-const affixRows = readGrammarRows("persian-affixes.tsv", SOURCE_COLUMNS.persian);
+const affixRows = readGrammarRows(
+  "persian-affixes.tsv",
+  SOURCE_COLUMNS.persian,
+);
 const englishRows = readSourceRows("english");
 const phraseRows = readSourceRows("phrases");
-const persianEntries = listPersianEntries([...affixRows, ...persianRows], englishRows, phraseRows);
+const persianEntries = listPersianEntries(
+  [...affixRows, ...persianRows],
+  englishRows,
+  phraseRows,
+);
 
 const tables: Record<TableName, string> = {
   ...buildPersianTables(persianEntries),
@@ -32,7 +43,10 @@ const tables: Record<TableName, string> = {
   ...buildPhraseTables(phraseRows),
 };
 const manifest: WordPackInfo = {
-  version: createHash("sha256").update(JSON.stringify(tables)).digest("hex").slice(0, 8),
+  version: createHash("sha256")
+    .update(JSON.stringify(tables))
+    .digest("hex")
+    .slice(0, 8),
   englishCount: new Set(englishRows.map((row) => row.headword)).size,
   persianCount: new Set(persianRows.map((row) => row.lemma)).size,
   phraseCount: phraseRows.length,

@@ -1,4 +1,7 @@
-import { CONSONANT_SOUNDS, NON_JOINING_LETTERS } from "@/src/lib/lexicon/persian/letters";
+import {
+  CONSONANT_SOUNDS,
+  NON_JOINING_LETTERS,
+} from "@/src/lib/lexicon/persian/letters";
 import { ZWNJ } from "@/src/lib/text/normalization";
 
 const SHORT_VOWEL = "[aeo]?";

@@ -6,7 +6,7 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
 
-import { SCORERS, type Outcome, type Scorer } from "@/scripts/lexicon/scorers";
+import { type Outcome, type Scorer, SCORERS } from "@/scripts/lexicon/scorers";
 import { readLines } from "@/scripts/lexicon/tsv";
 
 /** Rows are numbered from 1, after the header. */
@@ -17,13 +17,18 @@ const ROW_FILTERS: Record<string, (rowNumber: number) => boolean> = {
 };
 
 const { values, positionals } = parseArgs({
-  options: { rows: { type: "string", default: "all" }, errors: { type: "string" } },
+  options: {
+    rows: { type: "string", default: "all" },
+    errors: { type: "string" },
+  },
   allowPositionals: true,
 });
 const [directory] = positionals;
 const isSelected = ROW_FILTERS[values.rows];
 if (!directory || !isSelected) {
-  console.error("Usage: score.ts DIRECTORY [--rows all|odd|even] [--errors SCORER]");
+  console.error(
+    "Usage: score.ts DIRECTORY [--rows all|odd|even] [--errors SCORER]",
+  );
   process.exit(2);
 }
 

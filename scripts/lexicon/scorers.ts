@@ -15,7 +15,8 @@ export type Scorer = {
 
 const TOP_COUNT = 3;
 const IPA_SOUNDS: [pattern: RegExp, romanization: string][] = [
-  [/[\u0300-\u036Fːʰʲ‿]/g, ""],
+  [/[\u0300-\u036F]|[ːʲ‿]/g, ""],
+  [/(?<=[ptkcʃ])ʰ/g, ""],
   [/tʃ/g, "ch"],
   [/j/g, "y"],
   [/dʒ/g, "j"],
@@ -23,7 +24,7 @@ const IPA_SOUNDS: [pattern: RegExp, romanization: string][] = [
   [/ʒ/g, "zh"],
   [/[xχ]/g, "kh"],
   [/[ʁɢɣ]/g, "q"],
-  [/[ɦʱ]/g, "h"],
+  [/[ɦʱʰ]/g, "h"],
   [/[ɹɾ]/g, "r"],
   [/[ɲŋ]/g, "n"],
   [/[ɡɟ]/g, "g"],
@@ -38,18 +39,27 @@ function listWords(text: string): string[] {
     .map((segment) => segment.text);
 }
 
-function scoreCoverage(sentence: string, task: "offline-en" | "offline-fa"): Outcome[] {
+function scoreCoverage(
+  sentence: string,
+  task: "offline-en" | "offline-fa",
+): Outcome[] {
   return listWords(sentence).map((word) => ({
     isCorrect: ANALYSIS_TASKS[task](word).length > 0,
     description: word,
   }));
 }
 
-function scoreTopAnswers(input: string, actual: string[], expected: string[]): Outcome {
+function scoreTopAnswers(
+  input: string,
+  actual: string[],
+  expected: string[],
+): Outcome {
   const top = actual.slice(0, TOP_COUNT);
   const expectedKeys = expected.map(buildPersianKey);
   return {
-    isCorrect: top.some((answer) => expectedKeys.includes(buildPersianKey(answer))),
+    isCorrect: top.some((answer) =>
+      expectedKeys.includes(buildPersianKey(answer)),
+    ),
     description: `${input}: ${top.join("|")} ≠ ${expected.join("|")}`,
   };
 }
@@ -87,7 +97,11 @@ function scoreAlignedWords(finglish: string, reference: string): Outcome[] {
     for (const [index, word] of actual.entries()) {
       const [left = [], above = []] = [row[index - 1], previousRow[index]];
       const longer = left.length > above.length ? left : above;
-      row.push(word === expectedWord ? [...(previousRow[index - 1] ?? []), expectedIndex] : longer);
+      row.push(
+        word === expectedWord
+          ? [...(previousRow[index - 1] ?? []), expectedIndex]
+          : longer,
+      );
     }
     previousRow = row;
   }
@@ -113,7 +127,11 @@ export const SCORERS: Scorer[] = [
     name: "word-pairs",
     file: "word-pairs.tsv",
     scoreRow: ([english = "", persian = ""]) => [
-      scoreTopAnswers(english, ANALYSIS_TASKS["offline-en"](english), parseList(persian)),
+      scoreTopAnswers(
+        english,
+        ANALYSIS_TASKS["offline-en"](english),
+        parseList(persian),
+      ),
     ],
   },
   {
@@ -132,27 +150,41 @@ export const SCORERS: Scorer[] = [
     scoreRow: ([word = "", ipa = ""]) => {
       const actual = ANALYSIS_TASKS.romanize(word);
       const expected = parseList(ipa).map(convertIpa);
-      const isCorrect = expected.map(simplifyRomanization).includes(simplifyRomanization(actual));
-      return [{ isCorrect, description: `${word}: ${actual} ≠ ${expected.join("|")}` }];
+      const isCorrect = expected
+        .map(simplifyRomanization)
+        .includes(simplifyRomanization(actual));
+      return [
+        {
+          isCorrect,
+          description: `${word}: ${actual} ≠ ${expected.join("|")}`,
+        },
+      ];
     },
   },
   {
     name: "finglish-words",
     file: "finglish.tsv",
-    scoreRow: ([finglish = "", persian = ""]) => scoreAlignedWords(finglish, persian),
+    scoreRow: ([finglish = "", persian = ""]) =>
+      scoreAlignedWords(finglish, persian),
   },
   {
     name: "finglish-suggested",
     file: "finglish.tsv",
     scoreRow: ([finglish = ""]) => [
-      { isCorrect: ANALYSIS_TASKS["finglish-suggestion"](finglish) !== null, description: finglish },
+      {
+        isCorrect: ANALYSIS_TASKS["finglish-suggestion"](finglish) !== null,
+        description: finglish,
+      },
     ],
   },
   {
     name: "english-not-suggested",
     file: "everyday-sentences.tsv",
     scoreRow: ([english = ""]) => [
-      { isCorrect: ANALYSIS_TASKS["finglish-suggestion"](english) === null, description: english },
+      {
+        isCorrect: ANALYSIS_TASKS["finglish-suggestion"](english) === null,
+        description: english,
+      },
     ],
   },
 ];

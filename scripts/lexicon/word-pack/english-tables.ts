@@ -1,7 +1,14 @@
-import { readGrammarRows, type SourceRow } from "@/scripts/lexicon/source-tables";
+import {
+  readGrammarRows,
+  type SourceRow,
+} from "@/scripts/lexicon/source-tables";
 import { readSubtitleFrequencies } from "@/scripts/lexicon/subtitle-frequencies";
 import type { PersianSourceEntry } from "@/scripts/lexicon/word-pack/persian-entries";
-import { buildTable, groupBy } from "@/scripts/lexicon/word-pack/table-builder";
+import {
+  buildTable,
+  groupBy,
+  type Tables,
+} from "@/scripts/lexicon/word-pack/table-builder";
 import { parseEquivalents, parseList } from "@/src/lib/lexicon/cells";
 import { removeDuplicates, sortByCost } from "@/src/lib/lexicon/collections";
 import { buildEnglishKey, buildPersianKey } from "@/src/lib/lexicon/keys";
@@ -22,14 +29,17 @@ const MAX_COST = 14;
 export function buildEnglishTables(
   englishRows: SourceRow<"english">[],
   persianEntries: PersianSourceEntry[],
-) {
+): Tables<"english"> {
   const frequencies = readSubtitleFrequencies();
   const entries = listEntries(englishRows, persianEntries);
   const getCost = ({ headword }: EnglishSourceEntry): number =>
     MAX_COST - Math.log(1 + (frequencies.get(headword.toLowerCase()) ?? 0));
   const commonWords = [...frequencies]
     .filter(([, count]) => count >= MIN_ENGLISH_WORD_COUNT)
-    .map(([word]) => word);
+    .map(([word]) => [word, ""]);
+  const names = englishRows
+    .filter((row) => row.part_of_speech === "name")
+    .map((row) => [buildEnglishKey(row.headword), "name"]);
 
   return {
     "english-entries": buildTable(entries, (entry) => [
@@ -40,7 +50,10 @@ export function buildEnglishTables(
       getCost(entry).toFixed(1),
       entry.isDerived ? "derived" : "",
     ]).table,
-    "english-words": buildTable(commonWords, (word) => [word, ""]).table,
+    "english-words": buildTable(
+      removeDuplicates([...commonWords, ...names], ([word]) => word),
+      (cells) => cells,
+    ).table,
     ...buildFormTables(),
   };
 }
@@ -58,40 +71,52 @@ function listEntries(
           parseEquivalents(sense).map((headword, index) => ({
             headword,
             entry,
+            senseIndex,
             cost: entry.cost + 2 * senseIndex + index,
           })),
         ),
       )
-      .filter(({ headword }) => /^[A-Za-z'-]+(?: [A-Za-z'-]+){0,2}$/.test(headword)),
-  );
-  const reversed = groupBy(pairs, ({ headword, entry }) => `${headword}\t${entry.part_of_speech}`);
-  const listReversed = (identity: string): string[] =>
-    (reversed.get(identity) ?? []).map(({ entry }) => entry.lemma);
-
-  const listed = englishRows.map((row) => {
-    const equivalents = parseList(row.equivalents);
-    const further = listReversed(`${row.headword}\t${row.part_of_speech}`);
-    return {
-      headword: row.headword,
-      partOfSpeech: row.part_of_speech,
-      equivalents: removeDuplicates([...equivalents, ...further], buildPersianKey).slice(
-        0,
-        Math.max(equivalents.length, MAX_EQUIVALENT_COUNT),
+      .filter(({ headword }) =>
+        /^[A-Za-z'-]+(?: [A-Za-z'-]+){0,2}$/.test(headword),
       ),
-      isDerived: false,
-    };
-  });
-  const listedKeys = new Set(englishRows.map((row) => buildEnglishKey(row.headword)));
-  const derived = [...reversed.keys()].flatMap((identity) => {
-    const [headword = "", partOfSpeech = ""] = identity.split("\t");
-    if (listedKeys.has(buildEnglishKey(headword))) return [];
-    const equivalents = removeDuplicates(listReversed(identity)).slice(0, MAX_EQUIVALENT_COUNT);
-    return { headword, partOfSpeech, equivalents, isDerived: true };
-  });
-  return [...listed, ...derived];
+  );
+  const reversed = groupBy(
+    pairs,
+    ({ headword, entry }) => `${headword}\t${entry.part_of_speech}`,
+  );
+  const listEquivalents = (identity: string, listed: string[]): string[] => {
+    const matches = reversed.get(identity) ?? [];
+    // Synonyms belong to a lemma's first sense.
+    const synonyms = matches
+      .filter(({ senseIndex }) => senseIndex === 0)
+      .flatMap(({ entry }) => parseList(entry.synonyms));
+    return removeDuplicates(
+      [...listed, ...matches.map(({ entry }) => entry.lemma), ...synonyms],
+      buildPersianKey,
+    ).slice(0, Math.max(listed.length, MAX_EQUIVALENT_COUNT));
+  };
+
+  const listedEntries = new Map(
+    englishRows.map((row) => [
+      `${row.headword}\t${row.part_of_speech}`,
+      parseList(row.equivalents),
+    ]),
+  );
+  return removeDuplicates([...listedEntries.keys(), ...reversed.keys()]).map(
+    (identity) => {
+      const [headword = "", partOfSpeech = ""] = identity.split("\t");
+      const listed = listedEntries.get(identity);
+      return {
+        headword,
+        partOfSpeech,
+        equivalents: listEquivalents(identity, listed ?? []),
+        isDerived: !listed,
+      };
+    },
+  );
 }
 
-function buildFormTables() {
+function buildFormTables(): Tables<"english-inflections" | "english-forms"> {
   const inflections = readGrammarRows("english-inflections.tsv", [
     "lemma",
     "part_of_speech",
@@ -119,7 +144,11 @@ function buildFormTables() {
     ...inflections.filter(({ form, lemma }) => form !== lemma),
   ];
   return {
-    "english-inflections": buildTable(inflections, (row) => [row.lemma, row.features, row.form]).table,
+    "english-inflections": buildTable(inflections, (row) => [
+      row.lemma,
+      row.features,
+      row.form,
+    ]).table,
     "english-forms": buildTable(forms, (row) => [
       buildEnglishKey(row.form),
       row.equivalents ? row.lemma : buildEnglishKey(row.lemma),

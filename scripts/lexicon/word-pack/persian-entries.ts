@@ -6,7 +6,10 @@ import { parseForms, parseList } from "@/src/lib/lexicon/cells";
 import { buildPersianKey } from "@/src/lib/lexicon/keys";
 import { segmentWords } from "@/src/lib/text/words";
 
-export type PersianSourceEntry = Omit<SourceRow<"persian">, "path" | "lineNumber" | "cellCount"> & {
+export type PersianSourceEntry = Omit<
+  SourceRow<"persian">,
+  "path" | "lineNumber" | "cellCount"
+> & {
   cost: number;
 };
 
@@ -15,6 +18,7 @@ const BAND_COSTS = [2, 3.2, 4, 4.8, 5.5];
 const DERIVED_COST = 7;
 /** How far the use of a word in the lexicon's sentences lowers its cost. */
 const USAGE_WEIGHT = 0.6;
+const MAX_RARE_WORD_BONUS = 0.6;
 const LATER_ROW_COST = 0.3;
 const OTHER_READING_COST = 2;
 const MAX_DERIVED_DEFINITION_COUNT = 4;
@@ -33,12 +37,14 @@ export function listPersianEntries(
     ...persianRows.map((row) => row.example),
     ...phraseRows.flatMap((row) => [row.written, row.spoken]),
   ]);
-  const entries = [...groupBy(persianRows, (row) => row.lemma).values()].flatMap((rows) =>
+  const entries = [
+    ...groupBy(persianRows, (row) => row.lemma).values(),
+  ].flatMap((rows) =>
     rows.map((row, index) => ({
       ...row,
       cost:
         getBandCost(row.path) -
-        USAGE_WEIGHT * Math.log(1 + countUses(row, wordCounts)) +
+        getUsageBonus(row, wordCounts) +
         index * LATER_ROW_COST +
         (row.romanization === rows[0]?.romanization ? 0 : OTHER_READING_COST),
     })),
@@ -52,15 +58,29 @@ function getBandCost(file: string): number {
   return BAND_COSTS[band - 1] ?? Math.max(...BAND_COSTS);
 }
 
+/** The uses of a rare word's spelling are mostly those of a common homograph. */
+function getUsageBonus(
+  row: SourceRow<"persian">,
+  wordCounts: Map<string, number>,
+): number {
+  const bonus = USAGE_WEIGHT * Math.log(1 + countUses(row, wordCounts));
+  return row.example === "" ? Math.min(bonus, MAX_RARE_WORD_BONUS) : bonus;
+}
+
 function countWords(sentences: string[]): Map<string, number> {
   const keys = sentences
     .flatMap(segmentWords)
     .filter(({ kind }) => kind === "word")
     .map(({ text }) => buildPersianKey(text));
-  return new Map([...groupBy(keys, (key) => key)].map(([key, uses]) => [key, uses.length]));
+  return new Map(
+    [...groupBy(keys, (key) => key)].map(([key, uses]) => [key, uses.length]),
+  );
 }
 
-function countUses(row: SourceRow<"persian">, wordCounts: Map<string, number>): number {
+function countUses(
+  row: SourceRow<"persian">,
+  wordCounts: Map<string, number>,
+): number {
   const forms = parseForms(row.forms);
   const stem = forms.find(({ kind }) => kind === "stem");
   const words = stem
@@ -68,7 +88,10 @@ function countUses(row: SourceRow<"persian">, wordCounts: Map<string, number>): 
         VERB_ENDINGS.map((ending) => base + ending),
       )
     : [row.lemma];
-  return words.reduce((sum, word) => sum + (wordCounts.get(buildPersianKey(word)) ?? 0), 0);
+  return words.reduce(
+    (sum, word) => sum + (wordCounts.get(buildPersianKey(word)) ?? 0),
+    0,
+  );
 }
 
 /** Reverses the English table for equivalents that the Persian table lacks. */
@@ -78,16 +101,25 @@ function deriveEntries(
 ): PersianSourceEntry[] {
   const knownKeys = new Set(
     persianRows
-      .flatMap((row) => [row.lemma, ...parseForms(row.forms).map(({ text }) => text)])
+      .flatMap((row) => [
+        row.lemma,
+        ...parseForms(row.forms).map(({ text }) => text),
+      ])
       .map(buildPersianKey),
   );
   const pairs = englishRows
     .flatMap((row) =>
       parseList(row.equivalents).map((lemma, rank) => ({ lemma, rank, row })),
     )
-    .filter(({ lemma, row }) => isDerivable(lemma, row) && !knownKeys.has(buildPersianKey(lemma)))
+    .filter(
+      ({ lemma, row }) =>
+        isDerivable(lemma, row) && !knownKeys.has(buildPersianKey(lemma)),
+    )
     .sort((a, b) => a.rank - b.rank);
-  const groups = groupBy(pairs, ({ lemma, row }) => `${buildPersianKey(lemma)} ${row.part_of_speech}`);
+  const groups = groupBy(
+    pairs,
+    ({ lemma, row }) => `${buildPersianKey(lemma)} ${row.part_of_speech}`,
+  );
   return [...groups.values()].flatMap(([first, ...others]) => {
     if (!first) return [];
     const headwords = [first, ...others].map(({ row }) => row.headword);
@@ -95,7 +127,9 @@ function deriveEntries(
       lemma: first.lemma,
       romanization: "",
       part_of_speech: first.row.part_of_speech,
-      definitions: [...new Set(headwords)].slice(0, MAX_DERIVED_DEFINITION_COUNT).join("|"),
+      definitions: [...new Set(headwords)]
+        .slice(0, MAX_DERIVED_DEFINITION_COUNT)
+        .join("|"),
       forms: "",
       synonyms: "",
       example: "",

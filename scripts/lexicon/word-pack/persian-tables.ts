@@ -1,12 +1,27 @@
 import { readGrammarRows } from "@/scripts/lexicon/source-tables";
 import type { PersianSourceEntry } from "@/scripts/lexicon/word-pack/persian-entries";
-import { buildTable } from "@/scripts/lexicon/word-pack/table-builder";
-import { listVerbStems, type StemForm } from "@/scripts/lexicon/word-pack/verb-stems";
+import {
+  buildTable,
+  type Tables,
+} from "@/scripts/lexicon/word-pack/table-builder";
+import {
+  listVerbStems,
+  type StemForm,
+} from "@/scripts/lexicon/word-pack/verb-stems";
 import { parseForms, parseList } from "@/src/lib/lexicon/cells";
 import { removeDuplicates, sortByCost } from "@/src/lib/lexicon/collections";
-import type { GrammaticalFeature, PartOfSpeech } from "@/src/lib/lexicon/grammar";
+import type {
+  GrammaticalFeature,
+  PartOfSpeech,
+} from "@/src/lib/lexicon/grammar";
 import { buildFinglishKey, buildPersianKey } from "@/src/lib/lexicon/keys";
-import { formatStem, getEnding, type Stem } from "@/src/lib/lexicon/persian/stems";
+import {
+  formatStem,
+  formatStemKind,
+  getEnding,
+  type Stem,
+} from "@/src/lib/lexicon/persian/stems";
+import { formatOffset } from "@/src/lib/lexicon/sorted-table";
 
 const FORM_COST = 0.7;
 const ELIDED_COST = 0.5;
@@ -15,45 +30,73 @@ const IRREGULAR_COST = -0.5;
 /** Infinitives are rarer than the finite forms that they resemble. */
 const INFINITIVE_COST = 1;
 
-export function buildPersianTables(entries: PersianSourceEntry[]) {
-  const entryTable = buildTable(sortByCost(entries), (entry) => [
-    buildPersianKey(entry.lemma),
-    entry.lemma,
-    entry.romanization,
-    entry.part_of_speech,
-    entry.cost.toFixed(1),
-    entry.definitions,
-    entry.forms,
-    entry.synonyms,
-    entry.example,
-    entry.example_translation,
-  ]);
+export function buildPersianTables(
+  entries: PersianSourceEntry[],
+): Tables<"persian" | "finglish"> {
+  const detailTable = buildTable(
+    entries.filter(
+      ({ forms, synonyms, example }) => forms + synonyms + example !== "",
+    ),
+    (entry) => [
+      entry.lemma,
+      entry.forms,
+      entry.synonyms,
+      entry.example,
+      entry.example_translation,
+    ],
+  );
+  const entryTable = buildTable(sortByCost(entries), (entry) => {
+    const key = buildPersianKey(entry.lemma);
+    return [
+      key,
+      entry.lemma === key ? "" : entry.lemma,
+      entry.romanization,
+      entry.part_of_speech,
+      entry.cost.toFixed(1),
+      entry.definitions,
+      formatOffset(detailTable.offsets.get(entry)),
+    ];
+  });
 
-  const simpleVerbs = new Set(entries.filter(isSimpleVerb).map(({ lemma }) => lemma));
+  const simpleVerbs = new Set(
+    entries.filter(isSimpleVerb).map(({ lemma }) => lemma),
+  );
   const irregularStems = readIrregularStems(entries);
   const stems = entries.flatMap((entry) =>
     removeDuplicates(
-      sortByCost([...(irregularStems.get(entry) ?? []), ...listStems(entry, simpleVerbs)]),
-      (form) => [form.spelling, form.romanization, form.stemClass, form.features].join(),
-    ).map(
-      (form): Stem => ({
-        ...form,
-        partOfSpeech: entry.part_of_speech as PartOfSpeech,
-        cost: entry.cost + form.cost,
-        entryOffset: entryTable.offsets.get(entry) ?? 0,
-      }),
-    ),
+      sortByCost([
+        ...(irregularStems.get(entry) ?? []),
+        ...listStems(entry, simpleVerbs),
+      ]),
+      (form) =>
+        [
+          form.spelling,
+          form.romanization,
+          form.stemClass,
+          form.features,
+        ].join(),
+    ).map((form): Stem => ({
+      ...form,
+      partOfSpeech: entry.part_of_speech as PartOfSpeech,
+      cost: entry.cost + form.cost,
+      entryOffset: entryTable.offsets.get(entry) ?? 0,
+    })),
   );
-  const stemTable = buildTable(sortByCost(stems), (stem) => [
-    buildPersianKey(stem.spelling),
-    ...formatStem(stem),
+  const getKind = (stem: Stem): string => formatStemKind(stem).join("\t");
+  const kindTable = buildTable(removeDuplicates(stems.map(getKind)), (kind) => [
+    kind,
   ]);
+  const stemTable = buildTable(sortByCost(stems), (stem) =>
+    formatStem(stem, kindTable.offsets.get(getKind(stem)) ?? 0),
+  );
   const finglishTable = buildTable(stems, (stem) => [
     buildFinglishKey(stem.romanization),
-    String(stemTable.offsets.get(stem)),
+    formatOffset(stemTable.offsets.get(stem)),
   ]);
   return {
     "persian-entries": entryTable.table,
+    "persian-details": detailTable.table,
+    "persian-stem-kinds": kindTable.table,
     "persian-stems": stemTable.table,
     "finglish-stems": finglishTable.table,
     "persian-homographs": buildHomographTable(),
@@ -65,10 +108,17 @@ function isInfinitive(entry: PersianSourceEntry): boolean {
 }
 
 function isSimpleVerb(entry: PersianSourceEntry): boolean {
-  return isInfinitive(entry) && !entry.lemma.includes(" ") && entry.romanization !== "";
+  return (
+    isInfinitive(entry) &&
+    !entry.lemma.includes(" ") &&
+    entry.romanization !== ""
+  );
 }
 
-function listStems(entry: PersianSourceEntry, simpleVerbs: ReadonlySet<string>): StemForm[] {
+function listStems(
+  entry: PersianSourceEntry,
+  simpleVerbs: ReadonlySet<string>,
+): StemForm[] {
   const lemma = { text: entry.lemma, romanization: entry.romanization };
   const forms = parseForms(entry.forms);
   const baseCost = isSimpleVerb(entry) ? INFINITIVE_COST : 0;
@@ -127,12 +177,23 @@ function listPrepositionStems(word: StemForm): StemForm[] {
   // به takes its pronouns on an irregular stem.
   if (spelling === "به") return [{ ...word, stemClass: "invariable" }];
   return isYehEzafe
-    ? [{ ...word, stemClass: "invariable" }, { ...stem, cost: word.cost + 0.1 }]
+    ? [
+        { ...word, stemClass: "invariable" },
+        { ...stem, cost: word.cost + 0.1 },
+      ]
     : [stem, ...listElidedStems(stem, "preposition")];
 }
 
-function listElidedStems(word: StemForm, stemClass: Stem["stemClass"]): StemForm[] {
-  if (word.ending !== "heh" || word.spelling.length < 3 || word.romanization === "") return [];
+function listElidedStems(
+  word: StemForm,
+  stemClass: Stem["stemClass"],
+): StemForm[] {
+  if (
+    word.ending !== "heh" ||
+    word.spelling.length < 3 ||
+    word.romanization === ""
+  )
+    return [];
   return [
     {
       ...word,
@@ -145,7 +206,9 @@ function listElidedStems(word: StemForm, stemClass: Stem["stemClass"]): StemForm
   ];
 }
 
-function readIrregularStems(entries: PersianSourceEntry[]): Map<PersianSourceEntry, StemForm[]> {
+function readIrregularStems(
+  entries: PersianSourceEntry[],
+): Map<PersianSourceEntry, StemForm[]> {
   const stems = new Map<PersianSourceEntry, StemForm[]>();
   const rows = readGrammarRows("persian-stems.tsv", [
     "spelling",
@@ -155,10 +218,12 @@ function readIrregularStems(entries: PersianSourceEntry[]): Map<PersianSourceEnt
     "stem_class",
     "features",
     "ending",
+    "cost",
   ]);
   for (const row of rows) {
     const entry = entries.find(
-      ({ lemma, part_of_speech }) => lemma === row.lemma && part_of_speech === row.part_of_speech,
+      ({ lemma, part_of_speech }) =>
+        lemma === row.lemma && part_of_speech === row.part_of_speech,
     );
     if (!entry) {
       throw new Error(
@@ -169,9 +234,10 @@ function readIrregularStems(entries: PersianSourceEntry[]): Map<PersianSourceEnt
       spelling: row.spelling,
       romanization: row.romanization,
       stemClass: row.stem_class as Stem["stemClass"],
-      ending: (row.ending || getEnding(row.spelling, row.romanization)) as Stem["ending"],
+      ending: (row.ending ||
+        getEnding(row.spelling, row.romanization)) as Stem["ending"],
       features: parseList(row.features) as GrammaticalFeature[],
-      cost: IRREGULAR_COST,
+      cost: row.cost === "" ? IRREGULAR_COST : Number(row.cost),
     };
     stems.set(entry, [...(stems.get(entry) ?? []), stem]);
   }

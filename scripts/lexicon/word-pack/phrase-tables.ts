@@ -1,13 +1,19 @@
 import path from "node:path";
 
 import type { SourceRow } from "@/scripts/lexicon/source-tables";
-import { buildTable } from "@/scripts/lexicon/word-pack/table-builder";
+import {
+  buildTable,
+  type Tables,
+} from "@/scripts/lexicon/word-pack/table-builder";
 import { parseList } from "@/src/lib/lexicon/cells";
 import { removeDuplicates } from "@/src/lib/lexicon/collections";
 import { buildFinglishKey, buildPhraseKey } from "@/src/lib/lexicon/keys";
 import { PHRASE_TOPICS } from "@/src/lib/lexicon/phrasebook";
+import { formatOffset } from "@/src/lib/lexicon/sorted-table";
 
-export function buildPhraseTables(rows: SourceRow<"phrases">[]) {
+export function buildPhraseTables(
+  rows: SourceRow<"phrases">[],
+): Tables<"phrase"> {
   const phraseTable = buildTable(rows, (row) => [
     getTopic(row),
     parseList(row.english)[0] ?? "",
@@ -17,7 +23,9 @@ export function buildPhraseTables(rows: SourceRow<"phrases">[]) {
     row.spoken_romanization,
     row.note_en,
     row.note_fa,
-    listKeys([...parseList(row.english), ...listPersianWordings(row)]).join(" "),
+    listKeys([...parseList(row.english), ...listPersianWordings(row)]).join(
+      " ",
+    ),
     listRomanizedKeys(row).join(" "),
   ]);
   const keys = rows.flatMap((row) => {
@@ -26,7 +34,7 @@ export function buildPhraseTables(rows: SourceRow<"phrases">[]) {
     return [
       ...listKeys(english).map((key) => `en:${key}`),
       ...listKeys(persian).map((key) => `fa:${key}`),
-    ].map((key) => [key, String(phraseTable.offsets.get(row))]);
+    ].map((key) => [key, formatOffset(phraseTable.offsets.get(row))]);
   });
   return {
     phrases: phraseTable.table,
@@ -53,10 +61,13 @@ function listKeys(wordings: string[]): string[] {
 /** A search can start at any word, so there is a key from each word on. */
 function listRomanizedKeys(row: SourceRow<"phrases">): string[] {
   return removeDuplicates(
-    [row.written_romanization, row.spoken_romanization].flatMap((romanization) =>
-      romanization
-        .split(" ")
-        .map((_word, index, words) => buildFinglishKey(words.slice(index).join(""))),
+    [row.written_romanization, row.spoken_romanization].flatMap(
+      (romanization) =>
+        romanization
+          .split(" ")
+          .map((_word, index, words) =>
+            buildFinglishKey(words.slice(index).join("")),
+          ),
     ),
   );
 }

@@ -1,4 +1,11 @@
 import type { SortedTable } from "@/src/lib/lexicon/sorted-table";
+import type { TableName } from "@/src/lib/lexicon/word-pack";
+
+/** The tables whose names start with Prefix. */
+export type Tables<Prefix extends string> = Record<
+  Extract<TableName, `${Prefix}${string}`>,
+  SortedTable
+>;
 
 export type BuiltTable<Item> = {
   table: SortedTable;
@@ -13,7 +20,11 @@ export function buildTable<Item>(
 ): BuiltTable<Item> {
   const rows = items
     .map((item) => ({ item, cells: formatRow(item) }))
-    .map(({ item, cells }) => ({ item, key: cells[0] ?? "", line: cells.join("\t") }))
+    .map(({ item, cells }) => ({
+      item,
+      key: cells[0] ?? "",
+      line: cells.join("\t"),
+    }))
     .filter(({ key }) => key !== "")
     // Code unit order, as the binary search compares.
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));

@@ -1,8 +1,8 @@
 import { parseEquivalents, type WordForm } from "@/src/lib/lexicon/cells";
 import { removeDuplicates, sortByCost } from "@/src/lib/lexicon/collections";
 import {
-  findEnglishEntries,
   type EnglishEntry,
+  findEnglishEntries,
 } from "@/src/lib/lexicon/english/entries";
 import { interpretFinglishWord } from "@/src/lib/lexicon/finglish/word-analysis";
 import type { PartOfSpeech } from "@/src/lib/lexicon/grammar";
@@ -12,6 +12,7 @@ import { interpretWord } from "@/src/lib/lexicon/languages";
 import {
   findPersianEntries,
   type PersianEntry,
+  readPersianDetails,
 } from "@/src/lib/lexicon/persian/entries";
 import { detectLanguage, type Language } from "@/src/lib/text/language";
 
@@ -92,15 +93,17 @@ function buildPersianEntry(word: WordDescription): DictionaryEntry {
       })),
   );
   const senses = entries.flatMap(listPersianSenses);
-  const sameReading = entries.filter(
-    ({ romanization }) => romanization === word.romanization,
-  );
+  const sameReading = entries
+    .filter(({ romanization }) => romanization === word.romanization)
+    .map(readPersianDetails);
   return {
     language: "fa",
     headword: word.lemma,
     romanization: word.romanization,
     translations: removeDuplicates(
-      senses.map(({ definition }) => parseEquivalents(definition)[0] ?? definition),
+      senses.map(
+        ({ definition }) => parseEquivalents(definition)[0] ?? definition,
+      ),
     ),
     senses,
     synonyms: removeDuplicates(sameReading.flatMap(({ synonyms }) => synonyms)),
@@ -113,7 +116,7 @@ function buildPersianEntry(word: WordDescription): DictionaryEntry {
 
 function listPersianSenses(entry: PersianEntry): DictionarySense[] {
   return entry.definitions.map((definition, index) => {
-    const example = index === 0 ? entry.example : null;
+    const example = index === 0 ? readPersianDetails(entry).example : null;
     return {
       partOfSpeech: entry.partOfSpeech,
       definition,
@@ -141,9 +144,13 @@ function buildEnglishEntry(word: WordDescription): DictionaryEntry {
     language: "en",
     headword: word.lemma,
     romanization: null,
-    translations: removeDuplicates(entries.flatMap(({ equivalents }) => equivalents)),
+    translations: removeDuplicates(
+      entries.flatMap(({ equivalents }) => equivalents),
+    ),
     senses: entries.map(buildEnglishSense),
-    synonyms: removeDuplicates(synonyms).filter((synonym) => synonym !== word.lemma),
+    synonyms: removeDuplicates(synonyms).filter(
+      (synonym) => synonym !== word.lemma,
+    ),
     forms: [],
   };
 }
@@ -158,9 +165,11 @@ function findEquivalentEntries(entry: EnglishEntry): PersianEntry[] {
 function buildEnglishSense(entry: EnglishEntry): DictionarySense {
   const headword = ` ${buildEnglishKey(entry.headword)} `;
   const example = findEquivalentEntries(entry)
-    .map((equivalent) => equivalent.example)
+    .map((equivalent) => readPersianDetails(equivalent).example)
     .find((candidate) =>
-      ` ${candidate?.english.toLowerCase().replace(/[^a-z']+/g, " ")} `.includes(headword),
+      ` ${candidate?.english.toLowerCase().replace(/[^a-z']+/g, " ")} `.includes(
+        headword,
+      ),
     );
   return {
     partOfSpeech: entry.partOfSpeech,

@@ -30,8 +30,9 @@ export function normalizeFinglish(text: string): string {
     .replace(/kh[vw](?=[aā])|x/g, "kh")
     .replace(/q/g, "gh")
     .replace(/w/g, "v")
+    .replace(/ph/g, "f")
     .replace(/c(?=[ei])/g, "s")
-.replace(/c(?![ch])/g, "k")
+    .replace(/c(?![ch])/g, "k")
     .replace(/nb/g, "mb")
     .replace(/c?(ch|sh|kh|gh)\1?/g, "$1");
 }

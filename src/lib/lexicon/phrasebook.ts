@@ -4,6 +4,7 @@ import {
   findRows,
   findRowsByPrefix,
   hasKeyPrefix,
+  parseOffset,
   readRow,
   type TableRow,
 } from "@/src/lib/lexicon/sorted-table";
@@ -36,7 +37,10 @@ export type PhraseTopic = (typeof PHRASE_TOPICS)[number];
 
 export type Register = "written" | "spoken";
 
-export type Phrase = Record<Register, { text: string; romanization: string }> & {
+export type Phrase = Record<
+  Register,
+  { text: string; romanization: string }
+> & {
   /** Unique in one version of the word pack; not for storage. */
   id: string;
   topic: PhraseTopic;
@@ -85,10 +89,11 @@ export function findPhrase(text: string, language: Language): Phrase | null {
 export function findIdioms(persianText: string): Phrase[] {
   const idioms = splitIntoRuns(persianText).flatMap((words) => {
     const found: Phrase[] = [];
-    for (let index = 0; index < words.length; ) {
+    for (let index = 0; index < words.length;) {
       const match = matchLongestIdiom(words, index);
       // One word is an idiom only when it stands alone: چشم is also "eye".
-      if (match && (match.wordCount > 1 || words.length === 1)) found.push(match.idiom);
+      if (match && (match.wordCount > 1 || words.length === 1))
+        found.push(match.idiom);
       index += match?.wordCount ?? 1;
     }
     return found;
@@ -130,7 +135,7 @@ function matchLongestIdiom(
 
 function readPhrases(key: string): Phrase[] {
   return findRows(getTable("phrase-keys"), key).map(({ cells }) =>
-    parsePhrase(readRow(getTable("phrases"), Number(cells[1]))),
+    parsePhrase(readRow(getTable("phrases"), parseOffset(cells[1]))),
   );
 }
 

@@ -14,7 +14,8 @@ export type Price = {
 };
 
 const RIALS_PER_TOMAN = 10;
-const UNIT = /^(?:(rials?|irr|rls|ریال(?:ی|ه|است)?)|tomans?|irt|توما?ن(?:ی|ه|است)?)$/;
+const UNIT =
+  /^(?:(rials?|irr|rls|ریال(?:ی|ه|است)?)|tomans?|irt|توما?ن(?:ی|ه|است)?)$/;
 const UNIT_STEM = /rial|irr|rls|toman|irt|ریال|توما?ن/;
 const CURRENCY_CODE = /^ir[rt]$/;
 const CONJUNCTION = /^(?:و|and)$/;
@@ -30,7 +31,9 @@ const ENGLISH_TENS = "twenty thirty forty fifty sixty seventy eighty ninety";
 const NUMBER_WORDS = new Map<string, number>([
   ...NUMERALS.map(({ spelling, value }) => [spelling, value] as const),
   ...ENGLISH_UNITS.split(" ").map((word, index) => [word, index + 1] as const),
-  ...ENGLISH_TENS.split(" ").map((word, index) => [word, (index + 2) * 10] as const),
+  ...ENGLISH_TENS.split(" ").map(
+    (word, index) => [word, (index + 2) * 10] as const,
+  ),
   ...Object.entries({
     hundred: 100,
     thousand: 1e3,
@@ -105,7 +108,8 @@ function parseAmountBefore(words: string[], end: number): number | null {
 
 function parseAmountAfter(words: string[], index: number): number | null {
   return (
-    parseAmount(words.slice(index + 1, index + 3)) ?? parseValue(words[index + 1])
+    parseAmount(words.slice(index + 1, index + 3)) ??
+    parseValue(words[index + 1])
   );
 }
 
@@ -122,7 +126,10 @@ function parseAmount(words: string[]): number | null {
     const isDigits = !NUMBER_WORDS.has(word);
     if (!isDigits && value >= 1000) {
       // A larger scale multiplies all before it: هزار میلیارد.
-      total = value > lastScale ? (total + group) * value : total + (group || 1) * value;
+      total =
+        value > lastScale
+          ? (total + group) * value
+          : total + (group || 1) * value;
       [group, lastScale, maxTerm] = [0, value, value];
     } else if (word === "hundred") {
       [group, maxTerm] = [(group || 1) * value, value];
@@ -142,8 +149,18 @@ function parseAmount(words: string[]): number | null {
 function createPrice(rawAmount: number, unit: CurrencyUnit): Price {
   const amount = roundToHundredths(rawAmount);
   return unit === "rial"
-    ? { amount, unit, convertedAmount: roundToHundredths(amount / RIALS_PER_TOMAN), convertedUnit: "toman" }
-    : { amount, unit, convertedAmount: roundToHundredths(amount * RIALS_PER_TOMAN), convertedUnit: "rial" };
+    ? {
+        amount,
+        unit,
+        convertedAmount: roundToHundredths(amount / RIALS_PER_TOMAN),
+        convertedUnit: "toman",
+      }
+    : {
+        amount,
+        unit,
+        convertedAmount: roundToHundredths(amount * RIALS_PER_TOMAN),
+        convertedUnit: "rial",
+      };
 }
 
 /** Removes the floating-point error of a product such as 1.1 × 1,000. */

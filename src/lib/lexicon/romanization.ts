@@ -1,13 +1,13 @@
 import { findEzafeLinks } from "@/src/lib/lexicon/persian/ezafe";
-import { guessRomanization } from "@/src/lib/lexicon/persian/letter-reading";
 import { romanizeNumber } from "@/src/lib/lexicon/persian/numbers";
 import {
-  selectReadings,
   type Reading,
+  selectReadings,
 } from "@/src/lib/lexicon/persian/readings";
 import { splitIntoClauses } from "@/src/lib/lexicon/persian/sentence";
+import { guessWord } from "@/src/lib/lexicon/persian/word-guessing";
 import { findPhrase } from "@/src/lib/lexicon/phrasebook";
-import { normalizeText } from "@/src/lib/text/normalization";
+import { normalizeText, ZWNJ } from "@/src/lib/text/normalization";
 
 export type RomanizedToken = {
   text: string;
@@ -25,6 +25,8 @@ const LATIN_PUNCTUATION: Record<string, string> = {
   "»": "”",
   "٪": "%",
 };
+/** A doubled consonant is heard only before a vowel: haq, but haqq-e. */
+const FINAL_GEMINATE = /([bdflmnqrstvz])\1$/;
 const MAX_PHRASE_LENGTH = 100;
 
 /**
@@ -45,15 +47,36 @@ export function romanizeText(text: string): RomanizedToken[] {
   };
   let offset = 0;
   const appendGap = (end: number): void =>
-    append({ text: convertPunctuation(source.slice(offset, end)), isGuess: false });
+    append({
+      text: convertPunctuation(source.slice(offset, end)),
+      isGuess: false,
+    });
 
   for (const readings of splitIntoClauses(source).map(selectReadings)) {
     const ezafeLinks = findEzafeLinks(readings);
     for (const [index, reading] of readings.entries()) {
+      // bist-o panj
+      const joinsNumerals =
+        reading.token.key === "و" &&
+        isNumeral(readings[index - 1]) &&
+        isNumeral(readings[index + 1]);
+      if (joinsNumerals) {
+        append({ text: "-o", isGuess: false });
+        offset = reading.token.end;
+        continue;
+      }
       appendGap(reading.token.start);
-      const word = romanizeReading(reading, index === readings.length - 1);
-      const ezafe = ezafeLinks[index] ? getEzafe(word.text) : "";
-      append({ ...word, text: word.text + ezafe });
+      // The two halves of a word that lacked its space.
+      const hasNoGap = index > 0 && source[reading.token.start - 1] !== " ";
+      if (hasNoGap && PERSIAN_LETTER.test(reading.token.text))
+        append({ text: " ", isGuess: false });
+      append(
+        romanizeReading(
+          reading,
+          ezafeLinks[index] ?? false,
+          index === readings.length - 1,
+        ),
+      );
       offset = reading.token.end;
     }
   }
@@ -74,11 +97,13 @@ function romanizePhrase(text: string): string | undefined {
   const phrase = findPhrase(text, "fa");
   const [wording, punctuation] = splitFinalPunctuation(text);
   const register = [phrase?.written, phrase?.spoken].find(
-    (candidate) => candidate && splitFinalPunctuation(candidate.text)[0] === wording,
+    (candidate) =>
+      candidate && splitFinalPunctuation(candidate.text)[0] === wording,
   );
   return (
     register &&
-    splitFinalPunctuation(register.romanization)[0] + convertPunctuation(punctuation)
+    splitFinalPunctuation(register.romanization)[0] +
+      convertPunctuation(punctuation)
   );
 }
 
@@ -89,17 +114,34 @@ function splitFinalPunctuation(text: string): [string, string] {
 
 function romanizeReading(
   { token, analysis }: Reading,
+  hasEzafe: boolean,
   isClauseFinal: boolean,
 ): RomanizedToken {
-  if (token.isNumber) return { text: romanizeNumber(token.text), isGuess: false };
-  if (!PERSIAN_LETTER.test(token.text)) return { text: token.text, isGuess: false };
-  if (!analysis) return { text: guessRomanization(token.text), isGuess: true };
+  if (token.isNumber)
+    return { text: romanizeNumber(token.text), isGuess: false };
+  if (!PERSIAN_LETTER.test(token.text))
+    return { text: token.text, isGuess: false };
+  if (!analysis) return { text: guessWord(token.text), isGuess: true };
   const isGuess = analysis.stem.romanization === "";
-  const stem = isGuess ? guessRomanization(analysis.stem.spelling) : "";
+  const stem = isGuess ? guessWord(analysis.stem.spelling) : "";
   const text = stem + analysis.romanization;
+  if (hasEzafe) return { text: text + getEzafe(text), isGuess };
   // With no word to link to, a final yeh is a glide: خدای is khodāy.
-  const isGlide = isClauseFinal && analysis.features.join() === "ezafe" && /[او]ی$/.test(token.text);
-  return { text: isGlide ? text.replace(/-ye$/, "y") : text, isGuess };
+  if (
+    isClauseFinal &&
+    analysis.features.join() === "ezafe" &&
+    /[او]ی$/.test(token.text)
+  ) {
+    return { text: text.replace(/-ye$/, "y"), isGuess };
+  }
+  return { text: text.replace(FINAL_GEMINATE, "$1"), isGuess };
+}
+
+function isNumeral(reading: Reading | undefined): boolean {
+  return (
+    reading?.token.isNumber === true ||
+    reading?.analysis?.stem.partOfSpeech === "num"
+  );
 }
 
 function getEzafe(romanization: string): string {
@@ -107,5 +149,7 @@ function getEzafe(romanization: string): string {
 }
 
 function convertPunctuation(text: string): string {
-  return text.replace(PERSIAN_PUNCTUATION, (mark) => LATIN_PUNCTUATION[mark] ?? mark);
+  return text
+    .replaceAll(ZWNJ, "")
+    .replace(PERSIAN_PUNCTUATION, (mark) => LATIN_PUNCTUATION[mark] ?? mark);
 }

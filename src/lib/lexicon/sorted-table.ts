@@ -11,6 +11,17 @@ export type TableRow = {
   cells: string[];
 };
 
+const OFFSET_RADIX = 36;
+
+/** Formats a row's offset as a cell of another table. */
+export function formatOffset(offset: number | undefined): string {
+  return offset?.toString(OFFSET_RADIX) ?? "";
+}
+
+export function parseOffset(cell: string | undefined): number {
+  return Number.parseInt(cell ?? "", OFFSET_RADIX);
+}
+
 export function readRow(table: SortedTable, offset: number): TableRow {
   const line = table.slice(offset, table.indexOf("\n", offset));
   return { offset, cells: line.split("\t") };
@@ -31,20 +42,28 @@ export function hasKeyPrefix(table: SortedTable, prefix: string): boolean {
   return table.startsWith(prefix, findLowerBound(table, prefix, 0));
 }
 
+/** Returns the rows whose keys start with prefix, as a table of their own. */
+export function sliceTable(table: SortedTable, prefix: string): SortedTable {
+  const start = findLowerBound(table, prefix, 0);
+  return table.slice(start, findLowerBound(table, `${prefix}\uFFFF`, start));
+}
+
 /** Returns the rows whose key is a prefix of text, shortest key first. */
 export function findRowsPrefixing(
   table: SortedTable,
   text: string,
+  minLength = 1,
 ): TableRow[] {
   const rows: TableRow[] = [];
   let offset = 0;
-  for (let length = 1; length <= text.length; length++) {
+  for (let length = minLength; length <= text.length; length++) {
     const prefix = text.slice(0, length);
     if (!table.startsWith(prefix, offset)) {
       offset = findLowerBound(table, prefix, offset);
       if (!table.startsWith(prefix, offset)) break;
     }
-    rows.push(...readMatchingRows(table, offset, `${prefix}\t`));
+    if (table[offset + length] === "\t")
+      rows.push(...readMatchingRows(table, offset, `${prefix}\t`));
   }
   return rows;
 }

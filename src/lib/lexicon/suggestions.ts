@@ -11,8 +11,8 @@ import {
 } from "@/src/lib/lexicon/keys";
 import {
   findPersianEntriesByPrefix,
-  readPersianEntry,
   type PersianEntry,
+  readPersianEntry,
 } from "@/src/lib/lexicon/persian/entries";
 import { analyzePersianWord } from "@/src/lib/lexicon/persian/word-analysis";
 import { detectLanguage, type Language } from "@/src/lib/text/language";
@@ -68,10 +68,16 @@ function suggestPersian(prefix: string): RankedSuggestion[] {
   const lemmas = analyzePersianWord(prefix)
     .slice(0, 2)
     .map(({ stem, cost }) =>
-      rankPersian(readPersianEntry(stem.entryOffset), cost + EXACT_MATCH_COST / 4),
+      rankPersian(
+        readPersianEntry(stem.entryOffset),
+        cost + EXACT_MATCH_COST / 4,
+      ),
     );
   const completions = findPersianEntriesByPrefix(prefix).map((entry) =>
-    rankPersian(entry, entry.cost + (entry.lemma === prefix ? EXACT_MATCH_COST : 0)),
+    rankPersian(
+      entry,
+      entry.cost + (entry.lemma === prefix ? EXACT_MATCH_COST : 0),
+    ),
   );
   return [...lemmas, ...completions];
 }

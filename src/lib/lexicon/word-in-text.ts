@@ -33,7 +33,8 @@ export function lookUpWordInText(
   const context = text.slice(contextStart, offset + CONTEXT_LENGTH);
   const contextOffset = offset - contextStart;
   const segment = segmentWords(context).find(
-    ({ start, text: segmentText }) => contextOffset < start + segmentText.length,
+    ({ start, text: segmentText }) =>
+      contextOffset < start + segmentText.length,
   );
   const language = segment?.kind === "word" && detectLanguage(segment.text);
   if (!language) return null;

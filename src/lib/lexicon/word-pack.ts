@@ -21,10 +21,14 @@ const TABLE_LOADERS = {
     require("@/assets/word-pack/english-words.json"),
   "finglish-stems": (): unknown =>
     require("@/assets/word-pack/finglish-stems.json"),
+  "persian-details": (): unknown =>
+    require("@/assets/word-pack/persian-details.json"),
   "persian-entries": (): unknown =>
     require("@/assets/word-pack/persian-entries.json"),
   "persian-homographs": (): unknown =>
     require("@/assets/word-pack/persian-homographs.json"),
+  "persian-stem-kinds": (): unknown =>
+    require("@/assets/word-pack/persian-stem-kinds.json"),
   "persian-stems": (): unknown =>
     require("@/assets/word-pack/persian-stems.json"),
   "phrase-keys": (): unknown => require("@/assets/word-pack/phrase-keys.json"),

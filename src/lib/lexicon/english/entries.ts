@@ -29,7 +29,8 @@ export function findEnglishEntriesByPrefix(prefix: string): EnglishEntry[] {
 }
 
 function parseEntry({ cells }: TableRow): EnglishEntry {
-  const [, headword = "", partOfSpeech, equivalents = "", cost, derived] = cells;
+  const [, headword = "", partOfSpeech, equivalents = "", cost, derived] =
+    cells;
   return {
     headword,
     partOfSpeech: partOfSpeech as PartOfSpeech,

@@ -52,7 +52,10 @@ function findHeadNounIndex(words: string[]): number {
   return ofIndex > 0 ? ofIndex - 1 : words.length - 1;
 }
 
-function findIrregularForm(word: string, form: EnglishForm): string | undefined {
+function findIrregularForm(
+  word: string,
+  form: EnglishForm,
+): string | undefined {
   return findRows(getTable("english-inflections"), word).find(
     ({ cells }) => cells[1] === form,
   )?.cells[2];

@@ -1,19 +1,17 @@
 import { removeDuplicates, sortByCost } from "@/src/lib/lexicon/collections";
 import { findEnglishEntries } from "@/src/lib/lexicon/english/entries";
+import { inflectEquivalents } from "@/src/lib/lexicon/english/equivalents";
 import {
-  listLemmaCandidates,
   type LemmaCandidate,
+  listLemmaCandidates,
 } from "@/src/lib/lexicon/english/lemmatization";
-import type { GrammaticalFeature } from "@/src/lib/lexicon/grammar";
 import type { Interpretation, Unit } from "@/src/lib/lexicon/interpretation";
 import { buildEnglishKey } from "@/src/lib/lexicon/keys";
-import { removeRedundantMarks } from "@/src/lib/lexicon/persian/letters";
-import { ZWNJ } from "@/src/lib/text/normalization";
 import { segmentWords, type TextSegment } from "@/src/lib/text/words";
 
 const MAX_WORDS_IN_HEADWORD = 4;
 const LATER_ENTRY_COST = 0.8;
-const DERIVED_ENTRY_COST = 4;
+const DERIVED_ENTRY_COST = 1.5;
 const CASE_MISMATCH_COST = 2;
 const UNEXPECTED_CLASS_COST = 3;
 const OBJECT_PRONOUN = /^(?:it|me|you|him|her|us|them|this|that)$/i;
@@ -27,9 +25,8 @@ export function interpretEnglish(text: string): Interpretation[] {
   const interpretations = listCandidates(key.split(" ")).flatMap((candidate) =>
     interpretCandidate(candidate, text),
   );
-  return removeDuplicates(
-    sortByCost(interpretations),
-    ({ word }) => `${word.lemma} ${word.partOfSpeech}`,
+  return removeDuplicates(sortByCost(interpretations), ({ word }) =>
+    [word.lemma, word.partOfSpeech, word.features[0]].join(),
   );
 }
 
@@ -39,7 +36,10 @@ export function splitEnglishIntoUnits(text: string): Unit[] {
   const units: Unit[] = [];
   for (const [index, segment] of segments.entries()) {
     if (segment.start < (units.at(-1)?.end ?? 0)) continue;
-    const run = takeAdjacent(text, segments.slice(index, index + MAX_WORDS_IN_HEADWORD));
+    const run = takeAdjacent(
+      text,
+      segments.slice(index, index + MAX_WORDS_IN_HEADWORD),
+    );
     const { last, interpretations } = matchLongestHeadword(run) ?? {
       last: segment,
       interpretations: [],
@@ -59,7 +59,10 @@ function takeAdjacent(text: string, segments: TextSegment[]): TextSegment[] {
   const gapIndex = segments.findIndex((segment, index) => {
     const previous = segments[index - 1];
     if (!previous) return false;
-    const gap = text.slice(previous.start + previous.text.length, segment.start);
+    const gap = text.slice(
+      previous.start + previous.text.length,
+      segment.start,
+    );
     return gap !== " " && gap !== "-";
   });
   return gapIndex < 0 ? segments : segments.slice(0, gapIndex);
@@ -72,7 +75,11 @@ function matchLongestHeadword(
   if (!last) return undefined;
   const words = run.map((segment) => segment.text);
   let interpretations = interpretEnglish(words.join(" "));
-  if (interpretations.length === 0 && words.length === 3 && OBJECT_PRONOUN.test(words[1] ?? "")) {
+  if (
+    interpretations.length === 0 &&
+    words.length === 3 &&
+    OBJECT_PRONOUN.test(words[1] ?? "")
+  ) {
     // The object of a phrasal verb can precede its particle: pick it up.
     interpretations = interpretEnglish(`${words[0]} ${words[2]}`).filter(
       ({ word }) => word.partOfSpeech === "verb",
@@ -108,7 +115,10 @@ function listCandidates(words: string[]): LemmaCandidate[] {
   if (last === undefined) return listLemmaCandidates(first);
   if (words.length > MAX_WORDS_IN_HEADWORD) return [];
   const verbs = listLemmaCandidates(first)
-    .filter(({ partOfSpeech, features }) => partOfSpeech === "verb" && !features.includes("contraction"))
+    .filter(
+      ({ partOfSpeech, features }) =>
+        partOfSpeech === "verb" && !features.includes("contraction"),
+    )
     .map((verb) => ({
       ...verb,
       key: [verb.key, ...rest].join(" "),
@@ -116,7 +126,10 @@ function listCandidates(words: string[]): LemmaCandidate[] {
     }));
   const others = listLemmaCandidates(last)
     .filter(({ partOfSpeech = "noun" }) => partOfSpeech === "noun")
-    .map((noun) => ({ ...noun, key: [...words.slice(0, -1), noun.key].join(" ") }));
+    .map((noun) => ({
+      ...noun,
+      key: [...words.slice(0, -1), noun.key].join(" "),
+    }));
   return [...others, ...verbs];
 }
 
@@ -140,7 +153,10 @@ function interpretCandidate(
         partOfSpeech: entry.partOfSpeech,
         features,
       },
-      translations: inflectEquivalents(entry.equivalents, features),
+      translations:
+        entry.partOfSpeech === "det"
+          ? entry.equivalents
+          : inflectEquivalents(entry.equivalents, features),
       cost:
         cost +
         index * LATER_ENTRY_COST +
@@ -148,28 +164,4 @@ function interpretCandidate(
         (hasCapital && isLowerCase ? CASE_MISMATCH_COST : 0),
     };
   });
-}
-
-/** Puts the inflected best equivalent before the equivalents of the lemma. */
-function inflectEquivalents(
-  equivalents: string[],
-  [feature]: GrammaticalFeature[],
-): string[] {
-  const [best] = equivalents;
-  if (!best || !feature) return equivalents;
-  return removeDuplicates([
-    removeRedundantMarks(inflectPersian(best, feature)),
-    ...equivalents,
-  ]);
-}
-
-function inflectPersian(lemma: string, feature: GrammaticalFeature): string {
-  if (feature === "past") return lemma.replace(/([دت])ن$/, "$1");
-  if (feature === "past-participle") return lemma.replace(/([دت])ن$/, "$1ه");
-  // The head of several words is not known, and some lemmas are inflected.
-  if (/ |(?:ها|تر|ترین)$/.test(lemma)) return lemma;
-  if (feature === "plural") return `${lemma}${ZWNJ}ها`;
-  if (feature === "comparative") return `${lemma}${ZWNJ}تر`;
-  if (feature === "superlative") return `${lemma}${ZWNJ}ترین`;
-  return lemma;
 }

@@ -1,7 +1,7 @@
 import { parseList } from "@/src/lib/lexicon/cells";
 import {
-  inflectEnglish,
   type EnglishForm,
+  inflectEnglish,
 } from "@/src/lib/lexicon/english/inflection";
 import type {
   GrammaticalFeature,
@@ -31,6 +31,7 @@ const SUFFIXES: [suffix: string, PartOfSpeech, EnglishForm][] = [
   ["s", "num", "plural"],
   ["s", "name", "plural"],
   ["ed", "verb", "past"],
+  ["ed", "verb", "past-participle"],
   ["ing", "verb", "present-participle"],
   ["er", "adj", "comparative"],
   ["est", "adj", "superlative"],
@@ -56,7 +57,10 @@ export function listLemmaCandidates(word: string): LemmaCandidate[] {
     .flatMap(([pattern, replacement]) =>
       listStandardCandidates(word.replace(pattern, replacement)),
     )
-    .map((candidate) => ({ ...candidate, cost: candidate.cost + VARIANT_COST }));
+    .map((candidate) => ({
+      ...candidate,
+      cost: candidate.cost + VARIANT_COST,
+    }));
   return [
     ...listStandardCandidates(word),
     ...listCliticCandidates(word),
@@ -77,7 +81,12 @@ function listStandardCandidates(word: string): LemmaCandidate[] {
   const regular = SUFFIXES.flatMap(([suffix, partOfSpeech, form]) =>
     removeSuffix(word, suffix)
       .filter((key) => isInflectionOf(word, key, form))
-      .map((key) => ({ key, partOfSpeech, features: [form], cost: REGULAR_COST })),
+      .map((key) => ({
+        key,
+        partOfSpeech,
+        features: [form],
+        cost: REGULAR_COST,
+      })),
   );
   return [{ key: word, features: [], cost: 0 }, ...irregular, ...regular];
 }
@@ -97,12 +106,18 @@ function removeSuffix(word: string, suffix: string): string[] {
   ].filter((lemma) => lemma.length > 1 && lemma !== word);
 }
 
-function isInflectionOf(word: string, lemma: string, form: EnglishForm): boolean {
+function isInflectionOf(
+  word: string,
+  lemma: string,
+  form: EnglishForm,
+): boolean {
   const expected = inflectEnglish(lemma, form);
   // An uncountable noun has a plural in some senses: waters, foods.
   if (expected === lemma) return form === "plural" && word === `${lemma}s`;
   // Longer adjectives take the suffix too, and some verbs have two past forms.
-  const hasAlternative = expected.includes(" ") || (form === "past" && expected.endsWith("t"));
+  const hasAlternative =
+    expected.includes(" ") ||
+    (form.startsWith("past") && expected.endsWith("t"));
   return (
     expected === word ||
     (hasAlternative &&

@@ -1,5 +1,3 @@
-import { findEnglishEntries } from "@/src/lib/lexicon/english/entries";
-import { interpretEnglish } from "@/src/lib/lexicon/english/interpretation";
 import {
   convertFinglish,
   LATIN_WORD,
@@ -21,6 +19,7 @@ const MAX_AMBIGUOUS_COST = 7;
 
 /** Letters that Finglish rarely has. */
 const ENGLISH_SPELLING = /c[aoulrk]|w|th|ph|x/i;
+const ENGLISH_CONTRACTION = /['’](?:s|t|m|d|re|ve|ll)$/i;
 
 type WordClass = "persian" | "english" | "ambiguous" | "unknown";
 
@@ -46,29 +45,24 @@ export function classifyLatinText(
   const count = (wordClass: WordClass): number =>
     classes.filter((actual) => actual === wordClass).length;
 
-  if (count("persian") > count("english") + count("unknown") / 2) return "finglish";
+  if (count("persian") > count("english") + count("unknown") / 2)
+    return "finglish";
   return count("english") > count("persian") && classes.length > 1
     ? "english"
     : "undecided";
 }
 
 function classifyWord(word: string): WordClass {
-  const analysis = analyzeFinglishWord(word);
+  const [analysis] = analyzeFinglishWord(word);
   const cost = analysis?.cost ?? Infinity;
-  if (isEnglishWord(word)) {
-    return cost > MAX_AMBIGUOUS_COST || ENGLISH_SPELLING.test(word) ? "english" : "ambiguous";
+  if (ENGLISH_CONTRACTION.test(word)) return "english";
+  const [row] = findRows(getTable("english-words"), buildEnglishKey(word));
+  if (row && row.cells[1] !== "name") {
+    return cost > MAX_AMBIGUOUS_COST || ENGLISH_SPELLING.test(word)
+      ? "english"
+      : "ambiguous";
   }
   // English text names Iranian people and places too.
-  const isName =
-    analysis?.stem.partOfSpeech === "name" ||
-    findEnglishEntries(buildEnglishKey(word)).some(({ partOfSpeech }) => partOfSpeech === "name");
-  if (isName) return "ambiguous";
+  if (row || analysis?.stem.partOfSpeech === "name") return "ambiguous";
   return cost <= MAX_PERSIAN_COST ? "persian" : "unknown";
-}
-
-function isEnglishWord(word: string): boolean {
-  return (
-    findRows(getTable("english-words"), buildEnglishKey(word)).length > 0 ||
-    (word.length > 2 && /['’]/.test(word) && interpretEnglish(word).length > 0)
-  );
 }

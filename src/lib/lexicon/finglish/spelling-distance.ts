@@ -29,24 +29,34 @@ export function measureSpellingDistance(
   romanization: string,
   plainACost = 0.3,
 ): number {
-  if (typed === romanization) return 0;
-  const omissionCosts = [...romanization].map((_letter, index) =>
-    getGapCost(romanization, index),
-  );
-  let previousRow = [0];
-  for (const cost of omissionCosts) {
-    previousRow.push((previousRow.at(-1) ?? 0) + cost);
+  // Only the range between the common prefix and the common suffix has a cost.
+  let start = 0;
+  let [typedEnd, end] = [typed.length, romanization.length];
+  while (start < typedEnd && typed[start] === romanization[start]) start++;
+  while (
+    start < Math.min(typedEnd, end) &&
+    typed[typedEnd - 1] === romanization[end - 1]
+  ) {
+    typedEnd--;
+    end--;
   }
 
-  for (let row = 0; row < typed.length; row++) {
-    const letter = typed.charAt(row);
+  const omissionCosts: number[] = [];
+  let previousRow = [0];
+  for (let index = start; index < end; index++) {
+    const cost = getGapCost(romanization, index);
+    omissionCosts.push(cost);
+    previousRow.push((previousRow[index - start] ?? 0) + cost);
+  }
+  for (let row = start; row < typedEnd; row++) {
     const insertionCost = getGapCost(typed, row);
     const currentRow = [(previousRow[0] ?? 0) + insertionCost];
-    for (let column = 0; column < romanization.length; column++) {
-      const pair = letter + romanization.charAt(column);
-      let substitutionCost = SUBSTITUTION_COSTS[pair] ?? OTHER_SUBSTITUTION_COST;
-      if (pair === "aā") substitutionCost = plainACost;
-      if (letter === romanization[column]) substitutionCost = 0;
+    for (let column = 0; column < end - start; column++) {
+      const substitutionCost = getSubstitutionCost(
+        typed.charAt(row),
+        romanization.charAt(start + column),
+        plainACost,
+      );
       currentRow.push(
         Math.min(
           (previousRow[column] ?? 0) + substitutionCost,
@@ -57,18 +67,28 @@ export function measureSpellingDistance(
     }
     previousRow = currentRow;
   }
-  return previousRow.at(-1) ?? 0;
+  return previousRow[end - start] ?? 0;
+}
+
+function getSubstitutionCost(
+  typed: string,
+  sound: string,
+  plainACost: number,
+): number {
+  if (typed === sound) return 0;
+  if (typed === "a" && sound === "ā") return plainACost;
+  return SUBSTITUTION_COSTS[typed + sound] ?? OTHER_SUBSTITUTION_COST;
 }
 
 /** The cost of a letter that only one of the two spellings has. */
 function getGapCost(word: string, index: number): number {
   const letter = word.charAt(index);
   const previous = word.charAt(index - 1);
-  if (letter === "'") return 0.7;
-  if (VOWELS.includes(letter)) return 4;
-  if (letter === "y") return previous === "i" || word[index + 1] === "i" ? 0.3 : 3;
+  if (letter === "'") return 1.4;
+  if (letter === "ā") return 9;
+  if (VOWELS.includes(letter)) return index === word.length - 1 ? 9 : 5;
+  if (letter === "y")
+    return previous === "i" || word[index + 1] === "i" ? 0.3 : 3;
   if (letter === previous) return 0.8;
-  // "khooneh" for khune, but also "ba'de" for ba'dah.
-  if (letter === "h" && previous === "e" && index === word.length - 1) return 1;
   return 7;
 }

@@ -18,13 +18,19 @@ const MEDIAL_VOWELS: Record<string, string> = {
   i: "ی",
   u: "و",
 };
-const FINAL_VOWELS: Record<string, string> = { ...MEDIAL_VOWELS, a: "ا", e: "ه" };
+const FINAL_VOWELS: Record<string, string> = {
+  ...MEDIAL_VOWELS,
+  a: "ا",
+  e: "ه",
+};
 
 /** Spells a Finglish word that the lexicon lacks, usually a name, by its sounds. */
 export function transliterateFinglish(word: string): string {
   const sounds =
     normalizeFinglish(word)
       .replace(/eh$/, "e")
+      // Persian has no initial cluster: Stockholm is استکهلم.
+      .replace(/^s(?=[ptk])/, "es")
       .replace(/iy|ey|ei/g, "i")
       .replace(/([^āaeiou])\1/g, "$1")
       .match(SOUND) ?? [];
@@ -33,8 +39,13 @@ export function transliterateFinglish(word: string): string {
       let vowels = index === sounds.length - 1 ? FINAL_VOWELS : MEDIAL_VOWELS;
       if (index === 0) vowels = INITIAL_VOWELS;
       // No Persian syllable starts with a short vowel after another vowel.
-      if (sound === "a" && index > 0 && /[iou]/.test(sounds[index - 1] ?? "")) return "ا";
-      return vowels[sound] ?? CONSONANT_LETTERS.get(sound === "gh" ? "q" : sound) ?? "";
+      if (sound === "a" && index > 0 && /[iou]/.test(sounds[index - 1] ?? ""))
+        return "ا";
+      return (
+        vowels[sound] ??
+        CONSONANT_LETTERS.get(sound === "gh" ? "q" : sound) ??
+        ""
+      );
     })
     .join("");
 }

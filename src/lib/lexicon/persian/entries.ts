@@ -4,6 +4,7 @@ import { buildPersianKey } from "@/src/lib/lexicon/keys";
 import {
   findRows,
   findRowsByPrefix,
+  parseOffset,
   readRow,
   type TableRow,
 } from "@/src/lib/lexicon/sorted-table";
@@ -11,7 +12,6 @@ import { getTable } from "@/src/lib/lexicon/word-pack";
 
 /** One lemma with one reading and one part of speech. */
 export type PersianEntry = {
-  offset: number;
   lemma: string;
   /** Null for a lemma known only as the equivalent of an English headword. */
   romanization: string | null;
@@ -19,6 +19,12 @@ export type PersianEntry = {
   /** Lower for a commoner entry. */
   cost: number;
   definitions: string[];
+  /** NaN if the entry has no details. */
+  detailsOffset: number;
+};
+
+/** What only the dictionary shows, kept apart so that translation loads less. */
+export type PersianDetails = {
   forms: WordForm[];
   synonyms: string[];
   example: { persian: string; english: string } | null;
@@ -38,28 +44,37 @@ export function findPersianEntriesByPrefix(prefix: string): PersianEntry[] {
   return findRowsByPrefix(getTable("persian-entries"), key).map(parseEntry);
 }
 
-function parseEntry({ offset, cells }: TableRow): PersianEntry {
-  const [
-    ,
-    lemma = "",
-    romanization = "",
-    partOfSpeech,
-    cost,
-    definitions = "",
-    forms = "",
-    synonyms = "",
-    persian,
-    english,
-  ] = cells;
+export function readPersianDetails({
+  detailsOffset,
+}: PersianEntry): PersianDetails {
+  const [, forms = "", synonyms = "", persian, english] = Number.isNaN(
+    detailsOffset,
+  )
+    ? []
+    : readRow(getTable("persian-details"), detailsOffset).cells;
   return {
-    offset,
-    lemma,
-    romanization: romanization === "" ? null : romanization,
-    partOfSpeech: partOfSpeech as PartOfSpeech,
-    cost: Number(cost),
-    definitions: parseList(definitions),
     forms: parseForms(forms),
     synonyms: parseList(synonyms),
     example: persian && english ? { persian, english } : null,
+  };
+}
+
+function parseEntry({ cells }: TableRow): PersianEntry {
+  const [
+    key = "",
+    lemma,
+    romanization,
+    partOfSpeech,
+    cost,
+    definitions = "",
+    details,
+  ] = cells;
+  return {
+    lemma: lemma || key,
+    romanization: romanization || null,
+    partOfSpeech: partOfSpeech as PartOfSpeech,
+    cost: Number(cost),
+    definitions: parseList(definitions),
+    detailsOffset: parseOffset(details),
   };
 }

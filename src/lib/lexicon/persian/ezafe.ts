@@ -1,6 +1,7 @@
 import { findPerson } from "@/src/lib/lexicon/grammar";
 import type { Analysis } from "@/src/lib/lexicon/persian/morphology";
 import { isPredicate, type Reading } from "@/src/lib/lexicon/persian/readings";
+import { ZWNJ } from "@/src/lib/text/normalization";
 
 /** A word that may take ezafe, among its neighbours. */
 type Context = {
@@ -22,7 +23,9 @@ function createKeySet(keys: string): ReadonlySet<string> {
 const SIMPLE_PREPOSITIONS = createKeySet(
   "به از با در بر تا بی جز بجز به‌جز چون همچون مگر الا تو رو برا واسه",
 );
-const QUANTIFIERS_WITH_EZAFE = createKeySet("همه تمام تموم کل اکثر اغلب بقیه خود");
+const QUANTIFIERS_WITH_EZAFE = createKeySet(
+  "همه تمام تموم کل اکثر اغلب بقیه خود",
+);
 /** Measures, titles and times stand directly before a noun. */
 const NOUNS_WITHOUT_EZAFE = createKeySet(
   "تا نفر عدد دانه دونه کیلو کیلوگرم گرم لیتر متر کیلومتر جور نوع بار دفعه " +
@@ -37,10 +40,18 @@ const CONTAINERS = createKeySet(
 const NOUNS_BEFORE_NUMBERS = createKeySet(
   "ساعت سال شماره اتاق صفحه خط طبقه پلاک کلاس سایز",
 );
-const NON_MODIFIERS = createKeySet("چه چی چیزی کسی هم هیچ یکی همه چند که");
+const NON_MODIFIERS = createKeySet(
+  "چه چی کی چیست کیست چیزی کسی هم هیچ یکی همه چند که مرا منو ممنوع بخیر مبارک",
+);
+/** These are incomplete without the noun phrase that follows them. */
+const RELATIONAL_WORDS = createKeySet(
+  "سمت طرف اهل ساخت مال اخر ته سر وسط اسم قیمت شماره انواع مواظب مراقب مشغول " +
+    "دچار عاشق منتظر متوجه وارد نزدیک شبیه مخالف نگران مخصوص شامل باعث سوار قربان",
+);
 const DEMONSTRATIVES = createKeySet("این ان اون");
 const INTENSIFIERS = createKeySet("خیلی بسیار");
 const COPULAR_VERB = /^(?:است|ن?(?:می)?(?:هست|یست|بود|باش|شد|شو|ش[همین]$)|بش)/;
+const MAX_COMMON_WORD_COST = 2.5;
 const OPEN_FEATURES = ["plural", "comparative", "spoken", "ordinal"];
 
 /**
@@ -53,7 +64,8 @@ export function findEzafeLinks(readings: Reading[]): boolean[] {
   return readings.map((head, index) => {
     const [previous, next] = [readings[index - 1], readings[index + 1]];
     const isSamePhrase =
-      getClass(previous) === "det" || (isLinked && getClass(previous) !== "prep");
+      getClass(previous) === "det" ||
+      (isLinked && getClass(previous) !== "prep");
     if (!isSamePhrase) beforePhrase = previous;
     const afterNext = readings[index + 2];
     const hasEzafe =
@@ -69,18 +81,34 @@ function getClass(reading: Reading | undefined): string | undefined {
 }
 
 function hasFeature(reading: Reading | undefined, feature: string): boolean {
-  return reading?.analysis?.features.some((actual) => actual === feature) ?? false;
+  return (
+    reading?.analysis?.features.some((actual) => actual === feature) ?? false
+  );
 }
 
 function needsEzafe(context: Context): boolean {
   const { head, next } = context;
   if (!head.analysis || !isOpenNominal(head.analysis)) return false;
   if (head.verbGroup && head.verbGroup === next.verbGroup) {
-    return head.verbGroup.stem.romanization.includes(`${head.analysis.romanization}-`);
+    return head.verbGroup.stem.romanization.includes(
+      `${head.analysis.romanization}-`,
+    );
   }
   const { key, text } = head.token;
-  if (getClass(next) === "num" && NOUNS_BEFORE_NUMBERS.has(key)) {
+  const isBeforeNumber =
+    getClass(next) === "num" || next.analysis?.stem.spelling === "چند";
+  if (isBeforeNumber && NOUNS_BEFORE_NUMBERS.has(key))
     return !isCounted(context);
+  if (
+    RELATIONAL_WORDS.has(key) &&
+    !head.verbGroup &&
+    !isQuestionOrFiller(next)
+  ) {
+    return (
+      canStartNounPhrase(next) &&
+      (getClass(next) !== "adv" || next.token.key.startsWith("کجا")) &&
+      (getClass(next) !== "adj" || !isComplementOfVerb(context))
+    );
   }
 
   switch (head.analysis.stem.partOfSpeech) {
@@ -94,7 +122,9 @@ function needsEzafe(context: Context): boolean {
       return QUANTIFIERS_WITH_EZAFE.has(key) && isModifier(context);
     case "adj":
       // An adjective passes the link on: māshin-e qermez-e man.
-      return context.isLinked && getClass(next) !== "noun" && isModifier(context);
+      return (
+        context.isLinked && getClass(next) !== "noun" && isModifier(context)
+      );
     case "noun":
     case "verb":
       return !isMeasure(context) && isModifier(context);
@@ -106,12 +136,15 @@ function needsEzafe(context: Context): boolean {
 /** Tests that no suffix has closed the phrase, and no ezafe is written. */
 function isOpenNominal(analysis: Analysis): boolean {
   const { spelling, romanization, features } = analysis;
-  const endsInEzafe = spelling.endsWith("ی") && romanization.endsWith("ye");
+  const hasWrittenEzafe =
+    /-y?e$/.test(romanization) ||
+    (spelling.endsWith("ی") && romanization.endsWith("ye"));
+  // After ā or u an ezafe is always written, as yeh.
+  const wouldWriteEzafe = /[او]$/.test(spelling) && /[āu]$/.test(romanization);
   return (
     !isPredicate(analysis) &&
-    !endsInEzafe &&
-    !romanization.endsWith("-e") &&
-    !romanization.endsWith("-ye") &&
+    !hasWrittenEzafe &&
+    !wouldWriteEzafe &&
     features.every((feature) => OPEN_FEATURES.includes(feature))
   );
 }
@@ -125,7 +158,9 @@ function isMeasure(context: Context): boolean {
   const { key } = context.head.token;
   return (
     NOUNS_WITHOUT_EZAFE.has(key) ||
-    (CONTAINERS.has(key) && isCounted(context) && getClass(context.next) !== "adj")
+    (CONTAINERS.has(key) &&
+      isCounted(context) &&
+      getClass(context.next) !== "adj")
   );
 }
 
@@ -136,11 +171,37 @@ function canStartNounPhrase(reading: Reading): boolean {
     : !["prep", "conj", "particle", "interj"].includes(wordClass);
 }
 
+function isQuestionOrFiller({ token, analysis }: Reading): boolean {
+  return NON_MODIFIERS.has(
+    analysis?.stem.spelling.replace(ZWNJ, "") ?? token.key,
+  );
+}
+
+function isIndefiniteAdjective({ stem, features }: Analysis): boolean {
+  return (
+    stem.partOfSpeech === "adj" &&
+    stem.cost < MAX_COMMON_WORD_COST &&
+    features.includes("indefinite")
+  );
+}
+
 /** Tests whether the next word describes or owns the head. */
 function isModifier(context: Context): boolean {
-  const { next, afterNext, previous } = context;
+  const { head, next, afterNext, previous } = context;
   const { key } = next.token;
-  if (!canStartNounPhrase(next) || NON_MODIFIERS.has(key)) return false;
+  if (
+    !canStartNounPhrase(next) ||
+    isQuestionOrFiller(next) ||
+    key === head.token.key
+  )
+    return false;
+  // fekr-e khubi, though خوبی is also the noun "goodness".
+  if (next.token.analyses.some(isIndefiniteAdjective)) return true;
+  // in mard pedar-e man ast
+  const isSubject =
+    context.beforePhrase === undefined && getClass(previous) === "det";
+  if (isSubject && getClass(next) === "noun" && getClass(afterNext) !== "verb")
+    return false;
   if (next.verbGroup && isPredicate(next.verbGroup.verb)) return false;
 
   switch (getClass(next)) {
@@ -164,15 +225,22 @@ function isModifier(context: Context): boolean {
  * A bare word just before the verb belongs to the verb (havā sard ast), unless
  * the clause already has its subject or the verb takes no such complement.
  */
-function isComplementOfVerb({ next, afterNext, beforePhrase }: Context): boolean {
+function isComplementOfVerb({
+  next,
+  afterNext,
+  beforePhrase,
+}: Context): boolean {
   const features = next.analysis?.features ?? [];
   const hasCopula = findPerson(features, "copula") !== undefined;
-  const isBeforeVerb = getClass(afterNext) === "verb" && isPredicate(afterNext?.analysis);
+  const isBeforeVerb =
+    getClass(afterNext) === "verb" && isPredicate(afterNext?.analysis);
   if (!hasCopula && !isBeforeVerb) return false;
   const isAdjective = getClass(next) === "adj";
   if (features.includes("indefinite")) return !isAdjective;
-  if (features.includes("plural") || findPerson(features, "possessive")) return false;
-  if (!hasCopula && !COPULAR_VERB.test(afterNext?.token.key ?? "")) return !isAdjective;
+  if (features.includes("plural") || findPerson(features, "possessive"))
+    return false;
+  if (!hasCopula && !COPULAR_VERB.test(afterNext?.token.key ?? ""))
+    return !isAdjective;
 
   const classBefore = getClass(beforePhrase) ?? "";
   if (classBefore === "prep") return isAdjective;

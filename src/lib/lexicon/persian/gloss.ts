@@ -17,8 +17,14 @@ type Pronouns = Record<
 >;
 
 function createPronouns(words: string): Pronouns {
-  const [subject = "", object = "", possessive = "", reflexive = "", is = "", was = ""] =
-    words.split(" ");
+  const [
+    subject = "",
+    object = "",
+    possessive = "",
+    reflexive = "",
+    is = "",
+    was = "",
+  ] = words.split(" ");
   return { subject, object, possessive, reflexive, is, was };
 }
 
@@ -96,7 +102,9 @@ function inflectNominal(
 
 function addIndefiniteArticle(noun: string): string {
   if (isUncountable(noun)) return `some ${noun}`;
-  const startsWithVowel = /^(?:[aio]|e(?!u)|u(?!ni|s[eu])|ho(?:ur|n))/i.test(noun);
+  const startsWithVowel = /^(?:[aio]|e(?!u)|u(?!ni|s[eu])|ho(?:ur|n))/i.test(
+    noun,
+  );
   return `${startsWithVowel ? "an" : "a"} ${noun}`;
 }
 

@@ -1,20 +1,23 @@
 import { parseEquivalents } from "@/src/lib/lexicon/cells";
 import { removeDuplicates } from "@/src/lib/lexicon/collections";
 import { findPerson, type GrammaticalFeature } from "@/src/lib/lexicon/grammar";
+import type { Interpretation, Unit } from "@/src/lib/lexicon/interpretation";
 import {
-  readPersianEntry,
   type PersianEntry,
+  readPersianEntry,
 } from "@/src/lib/lexicon/persian/entries";
 import { inflectGloss } from "@/src/lib/lexicon/persian/gloss";
 import type { Analysis } from "@/src/lib/lexicon/persian/morphology";
 import {
-  selectReadings,
   type Reading,
+  selectReadings,
 } from "@/src/lib/lexicon/persian/readings";
 import { splitIntoClauses } from "@/src/lib/lexicon/persian/sentence";
 import { findVerbGroups } from "@/src/lib/lexicon/persian/verb-groups";
-import { analyzePersianWord } from "@/src/lib/lexicon/persian/word-analysis";
-import type { Interpretation, Unit } from "@/src/lib/lexicon/interpretation";
+import {
+  analyzePersianWord,
+  hasMatchingSpaces,
+} from "@/src/lib/lexicon/persian/word-analysis";
 
 /** A space after one of these separates two words: به من is not بهمن. */
 const FUNCTION_WORD_CLASSES = ["prep", "pron", "conj", "det", "particle"];
@@ -30,15 +33,18 @@ export function interpretPersian(text: string): Interpretation[] {
   if (group?.firstIndex === 0 && group.lastIndex === clause.length - 1) {
     return [interpretEntry(group.stem.entryOffset, group.features, 0)];
   }
+  const whole = analyzePersianWord(text).filter(
+    ({ stem }) =>
+      stem.stemClass === "nominal" &&
+      stem.spelling.length > first.text.length + 1,
+  );
   const firstClass = first.analyses[0]?.stem.partOfSpeech ?? "";
-  if (clause.length > 2 || FUNCTION_WORD_CLASSES.includes(firstClass)) return [];
-  // A compound that is written apart: کتاب خانه.
-  const joined = analyzePersianWord(clause.map((token) => token.text).join(""));
+  // A compound can be written apart: کتاب خانه.
+  const canBeCompound =
+    clause.length === 2 && !FUNCTION_WORD_CLASSES.includes(firstClass);
   return interpretAnalyses(
-    joined.filter(
-      ({ stem }) =>
-        stem.stemClass === "nominal" &&
-        stem.spelling.length > first.text.length + 1,
+    whole.filter(
+      (analysis) => canBeCompound || hasMatchingSpaces(text, analysis),
     ),
   );
 }
@@ -113,7 +119,8 @@ function listTranslations(
     ...senses.flat(),
   ];
   // A word such as را has a description in place of an equivalent.
-  if (firstSense.length === 0) return [entry.definitions[0] ?? "", ...equivalents];
+  if (firstSense.length === 0)
+    return [entry.definitions[0] ?? "", ...equivalents];
   return removeDuplicates(equivalents).map((equivalent) =>
     inflectGloss(equivalent, entry.partOfSpeech, features),
   );

@@ -2,31 +2,27 @@ import {
   CONSONANT_SOUNDS,
   SHORT_VOWEL_SOUNDS,
 } from "@/src/lib/lexicon/persian/letters";
-import { ZWNJ } from "@/src/lib/text/normalization";
 
 const VOWEL = /^[āaeiou]/;
-const VOWEL_LETTER = /[اآوی\u064E-\u0650]/;
+const VOWEL_LETTER = /[اآوی]|[\u064E-\u0650]/;
 
 /**
  * Guesses the reading of a word from its letters. The script omits short
  * vowels, so an "a" is inserted wherever a syllable needs a vowel.
  */
-export function guessRomanization(word: string): string {
-  return word
-    .split(" ")
-    .map((part) =>
-      part
-        .split(ZWNJ)
-        .map((letters) => insertVowels(readLetters(letters)).replace(/^'/, ""))
-        .join(""),
-    )
-    .join(" ");
+export function guessRomanization(letters: string): string {
+  return insertVowels(readLetters(letters)).replace(/^'/, "");
 }
 
 function readLetters(letters: string): string[] {
   const sounds: string[] = [];
   for (const [index, letter] of [...letters].entries()) {
-    const sound = readLetter(letter, letters.slice(0, index), letters.slice(index + 1), sounds.at(-1) ?? "");
+    const sound = readLetter(
+      letter,
+      letters.slice(0, index),
+      letters.slice(index + 1),
+      sounds.at(-1) ?? "",
+    );
     if (sound !== "") sounds.push(sound);
   }
   return sounds;
@@ -80,7 +76,7 @@ function insertVowels(sounds: string[]): string {
       const isFinalCluster =
         index + 2 === sounds.length &&
         codaLength === 0 &&
-        /^(?:[rnslf]|sh|kh)$/.test(sound);
+        /^(?:[rnsfy]|sh|kh)$/.test(sound);
       const closesSyllable = codaLength === 0 && index + 2 < sounds.length;
       if (isFinalCluster || closesSyllable) {
         codaLength++;

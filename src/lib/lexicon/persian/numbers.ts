@@ -50,7 +50,8 @@ export const NUMERALS: readonly {
   ] as const
 ).map(([value, spelling, romanization]) => ({ value, spelling, romanization }));
 
-const GROUPED_INTEGER = /^[1-9]\d{0,2}(?:[,٬]\d{3})+$|^[1-9]\d{0,2}(?:[./]\d{3})+$/;
+const GROUPED_INTEGER =
+  /^[1-9]\d{0,2}(?:[,٬]\d{3})+$|^[1-9]\d{0,2}(?:[./]\d{3})+$/;
 const DECIMAL = /^([\d,٬]+)[./٫](\d+)$/;
 const TIME = /^(\d{1,2}):(\d{2})$/;
 const MAX_CARDINAL_DIGIT_COUNT = 12;

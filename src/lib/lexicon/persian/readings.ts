@@ -21,9 +21,16 @@ export type Reading = {
 const CUE_DISTANCE = 4;
 const CUE_COST = -10;
 const COMPOUND_READING_COST = -20;
+const UNROMANIZED_COST = 6;
+const SPOKEN_CLAUSE_COST = -0.8;
+/** Alone, سرم is the headword "serum"; in a sentence it is "my head". */
+const POSSESSIVE_IN_SENTENCE_COST = -1.2;
 
 export function selectReadings(clause: Clause): Reading[] {
   const verbGroups = findVerbGroups(clause);
+  const isSpoken = clause.some(({ analyses }) =>
+    analyses[0]?.features.includes("spoken"),
+  );
   const readings: Reading[] = [];
   for (const [index, token] of clause.entries()) {
     const verbGroup = verbGroups.find(
@@ -37,6 +44,7 @@ export function selectReadings(clause: Clause): Reading[] {
         (candidate) =>
           candidate.cost +
           getSyntaxCost(candidate, clause, index, readings.at(-1)?.analysis) +
+          getStyleCost(candidate, clause.length > 1, isSpoken) +
           (cuedStems.includes(candidate.stem.romanization) ? CUE_COST : 0) +
           (isPartOfLemma(candidate, verbGroup) ? COMPOUND_READING_COST : 0),
       );
@@ -58,6 +66,20 @@ export function isPredicate(analysis: Analysis | undefined): boolean {
   );
 }
 
+function getStyleCost(
+  { stem, features }: Analysis,
+  isInSentence: boolean,
+  isSpokenClause: boolean,
+): number {
+  return (
+    (stem.romanization === "" ? UNROMANIZED_COST : 0) +
+    (isSpokenClause && features.includes("spoken") ? SPOKEN_CLAUSE_COST : 0) +
+    (isInSentence && findPerson(features, "possessive")
+      ? POSSESSIVE_IN_SENTENCE_COST
+      : 0)
+  );
+}
+
 function isPartOfLemma(
   analysis: Analysis,
   verbGroup: VerbGroup | undefined,
@@ -76,7 +98,7 @@ function getSyntaxCost(
   index: number,
   previous: Analysis | undefined,
 ): number {
-  if (clause.length === 1) return 0;
+  if (clause.length === 1) return analysis.romanization.endsWith("-e") ? 6 : 0;
   const next = clause[index + 1];
   const nextAnalysis = next?.analyses[0];
   const isClauseFinal = !next || nextAnalysis?.stem.partOfSpeech === "conj";
@@ -95,9 +117,11 @@ function getSyntaxCost(
     if (isClauseFinal) return isPredicate(previous) ? 0 : -2.5;
     return next.key === "را" || isPredicate(nextAnalysis) ? 2 : 0.5;
   }
-  if (analysis.features.includes("ezafe")) return isBeforeNoun ? -1 : 3;
+  if (analysis.features.includes("ezafe")) return isBeforeNoun ? -2 : 6;
   switch (analysis.stem.partOfSpeech) {
     case "prep":
+      if (nextAnalysis?.stem.partOfSpeech === "prep") return 1;
+      return isBeforeNoun || analysis.features.length > 0 ? 0 : 8;
     case "det":
       return isBeforeNoun || analysis.features.length > 0 ? 0 : 8;
     case "num":
@@ -118,7 +142,10 @@ function findCuedRomanizations(clause: Clause, index: number): string[] {
     Math.max(0, index - CUE_DISTANCE),
     index + CUE_DISTANCE + 1,
   );
-  const hasCue = (cell: string | undefined, tokens: (Token | undefined)[]) =>
+  const hasCue = (
+    cell: string | undefined,
+    tokens: (Token | undefined)[],
+  ): boolean =>
     parseList(cell ?? "").some((cue) =>
       tokens.some(
         (token) =>

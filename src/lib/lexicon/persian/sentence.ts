@@ -7,7 +7,7 @@ import {
 } from "@/src/lib/lexicon/persian/word-analysis";
 import { hasKeyPrefix } from "@/src/lib/lexicon/sorted-table";
 import { getTable } from "@/src/lib/lexicon/word-pack";
-import { normalizeText } from "@/src/lib/text/normalization";
+import { normalizeText, ZWNJ } from "@/src/lib/text/normalization";
 import { segmentWords, type TextSegment } from "@/src/lib/text/words";
 
 /**
@@ -31,6 +31,13 @@ export type Clause = Token[];
 
 const MAX_WORDS_IN_TOKEN = 4;
 const SPACES = /^[ \u00A0\u200B-\u200F]+$/;
+const PROCLITIC =
+  /^(?:و|در|از|با|به|هر|این|همین|آن|اون|یه|یک|چه|هیچ|بی|غیر)(?=..{2})/;
+const ATTACHED_VERB =
+  /(?<=.{3})(?:ن?می\u200C?|[بن])?(?:کرد|کن|شد|بود|دار)\S{0,3}$/;
+/** A rare word is likelier to be part of a name than half of two words. */
+const MAX_SOLID_STEM_COST = 4.2;
+const MAX_JOINED_STEM_COST = 8;
 const DETACHED_PREFIX = /^(?:بر|در|باز|فرا|فرو)?ن?می$/;
 const DETACHED_SUFFIX =
   /^(?:ها(?:ی.*|[متش](?:ون)?|ست|رو)?|تر(?:ین|ی|ه)?|ی|ا(?:م|ت|ش|ی|یم|ید|ند)|[متش](?:ان|ون)|ست)$/;
@@ -42,28 +49,72 @@ export function splitIntoClauses(text: string): Clause[] {
     return { text: normalized, key: buildPersianKey(normalized) };
   });
 
-  return groupSegments(segmentWords(text)).map((segments) => {
-    const words = segments.map((segment): Token => {
-      const word = describeWord(segment.text);
-      const isNumber = segment.kind === "number";
-      return {
-        text: word.text,
-        key: word.key,
-        start: segment.start,
-        end: segment.start + segment.text.length,
-        isNumber,
-        analyses: isNumber ? [] : analyze(word.text),
-      };
+  const createToken = ({ text: written, start, kind }: TextSegment): Token => {
+    const word = describeWord(written);
+    const isNumber = kind === "number";
+    return {
+      text: word.text,
+      key: word.key,
+      start,
+      end: start + written.length,
+      isNumber,
+      analyses: isNumber ? [] : analyze(word.text),
+    };
+  };
+
+  return groupSegments(segmentWords(text), SPACES).map((segments) => {
+    const words = segments.flatMap((segment) => {
+      const token = createToken(segment);
+      return token.isNumber || token.analyses.length > 0
+        ? token
+        : (splitUnknownWord(segment, createToken) ?? token);
     });
     return joinWords(words, analyze);
   });
 }
 
-function groupSegments(segments: TextSegment[]): TextSegment[][] {
+/** Finds the two words of a word that lacks its space: دراین, صحبت‌کردند. */
+function splitUnknownWord(
+  segment: TextSegment,
+  createToken: (segment: TextSegment) => Token,
+): Token[] | undefined {
+  const { text, start } = segment;
+  const offsets = [
+    text.indexOf(ZWNJ),
+    PROCLITIC.exec(text)?.[0].length ?? -1,
+    text.search(ATTACHED_VERB),
+  ];
+  return offsets
+    .filter((offset) => offset > 0)
+    .map((offset) => {
+      const gapLength = text[offset] === ZWNJ ? 1 : 0;
+      return [
+        createToken({ ...segment, text: text.slice(0, offset) }),
+        createToken({
+          ...segment,
+          text: text.slice(offset + gapLength),
+          start: start + offset + gapLength,
+        }),
+      ];
+    })
+    .find((tokens) =>
+      tokens.every(
+        ({ analyses }) =>
+          (analyses[0]?.stem.cost ?? Infinity) <=
+          (text.includes(ZWNJ) ? MAX_JOINED_STEM_COST : MAX_SOLID_STEM_COST),
+      ),
+    );
+}
+
+/** Groups the words and numbers that only gaps matching wordGap separate. */
+export function groupSegments(
+  segments: TextSegment[],
+  wordGap: RegExp,
+): TextSegment[][] {
   const groups: TextSegment[][] = [[]];
   for (const segment of segments) {
     if (segment.kind !== "other") groups.at(-1)?.push(segment);
-    else if (!SPACES.test(segment.text)) groups.push([]);
+    else if (!wordGap.test(segment.text)) groups.push([]);
   }
   return groups.filter((group) => group.length > 0);
 }
@@ -73,8 +124,11 @@ function joinWords(
   analyze: (word: string) => Analysis[],
 ): Token[] {
   const tokens: Token[] = [];
-  for (let index = 0; index < words.length; ) {
-    const [first, ...following] = words.slice(index, index + MAX_WORDS_IN_TOKEN);
+  for (let index = 0; index < words.length;) {
+    const [first, ...following] = words.slice(
+      index,
+      index + MAX_WORDS_IN_TOKEN,
+    );
     if (!first) break;
     let token = first;
     let wordCount = 1;
@@ -107,6 +161,9 @@ function canContinueToken(key: string, word: Token): boolean {
 
 /** Most words that look like suffixes are not: به من is not "they are to me". */
 function isPlausibleJoin(text: string, analysis: Analysis): boolean {
+  // Without a romanization of the whole, each word is better read alone.
+  if (analysis.stem.romanization === "" && analysis.stem.spelling.includes(" "))
+    return false;
   const stemLength = buildPersianKey(analysis.stem.spelling).length;
   let offset = 0;
   const hasOnlySuffixesAfterStem = text.split(" ").every((word) => {

@@ -1,9 +1,17 @@
 import { parseList } from "@/src/lib/lexicon/cells";
+import { memoize } from "@/src/lib/lexicon/collections";
 import type {
   GrammaticalFeature,
   PartOfSpeech,
 } from "@/src/lib/lexicon/grammar";
-import type { TableRow } from "@/src/lib/lexicon/sorted-table";
+import { buildPersianKey } from "@/src/lib/lexicon/keys";
+import {
+  formatOffset,
+  parseOffset,
+  readRow,
+  type TableRow,
+} from "@/src/lib/lexicon/sorted-table";
+import { getTable } from "@/src/lib/lexicon/word-pack";
 
 /** Determines which suffixes a stem takes. */
 export type StemClass =
@@ -46,6 +54,11 @@ export type Stem = {
   entryOffset: number;
 };
 
+type StemKind = Pick<
+  Stem,
+  "partOfSpeech" | "stemClass" | "ending" | "features"
+>;
+
 export function getEnding(spelling: string, romanization: string): Ending {
   if (romanization === "") {
     if (/[^او]ه$/.test(spelling)) return "heh";
@@ -57,29 +70,56 @@ export function getEnding(spelling: string, romanization: string): Ending {
   return /(?:[āaeou]|ow)$/.test(romanization) ? "vowel" : "consonant";
 }
 
-/** Returns the cells of a stem's row after its key. */
-export function formatStem(stem: Stem): string[] {
+/**
+ * Returns the cells of the row that stems of one kind share. Some hundred kinds
+ * cover all stems, which halves the size of their table.
+ */
+export function formatStemKind(stem: StemKind): string[] {
   return [
-    stem.spelling,
-    stem.romanization,
     stem.partOfSpeech,
     stem.stemClass,
     stem.ending,
     stem.features.join("|"),
-    String(Number(stem.cost.toFixed(1))),
-    String(stem.entryOffset),
   ];
 }
 
-export function parseStem({ cells }: TableRow): Stem {
+export function formatStem(stem: Stem, kindOffset: number): string[] {
+  const key = buildPersianKey(stem.spelling);
+  return [
+    key,
+    stem.spelling === key ? "" : stem.spelling,
+    stem.romanization,
+    formatOffset(kindOffset),
+    String(Number(stem.cost.toFixed(1))),
+    formatOffset(stem.entryOffset),
+  ];
+}
+
+const readStemKind = memoize((offset): StemKind => {
+  const { cells } = readRow(
+    getTable("persian-stem-kinds"),
+    parseOffset(offset),
+  );
   return {
-    spelling: cells[1] ?? "",
+    partOfSpeech: cells[0] as PartOfSpeech,
+    stemClass: cells[1] as StemClass,
+    ending: cells[2] as Ending,
+    features: parseList(cells[3] ?? "") as GrammaticalFeature[],
+  };
+});
+
+export function parseStem({ cells }: TableRow): Stem {
+  const { partOfSpeech, stemClass, ending, features } = readStemKind(
+    cells[3] ?? "",
+  );
+  return {
+    spelling: cells[1] || (cells[0] ?? ""),
     romanization: cells[2] ?? "",
-    partOfSpeech: cells[3] as PartOfSpeech,
-    stemClass: cells[4] as StemClass,
-    ending: cells[5] as Ending,
-    features: parseList(cells[6] ?? "") as GrammaticalFeature[],
-    cost: Number(cells[7]),
-    entryOffset: Number(cells[8]),
+    partOfSpeech,
+    stemClass,
+    ending,
+    features,
+    cost: Number(cells[4]),
+    entryOffset: parseOffset(cells[5]),
   };
 }

@@ -44,7 +44,10 @@ function createPersonSuffixes(
   }));
 }
 
-function createSingularPronounForms(letter: string, sound: string): SuffixForms {
+function createSingularPronounForms(
+  letter: string,
+  sound: string,
+): SuffixForms {
   const spoken = sound === "m" ? "" : ` ${letter}:e${sound}*`;
   return {
     consonant: `${letter}:a${sound}${spoken}`,
@@ -92,7 +95,12 @@ const COPULA_FORMS: Record<Person, SuffixForms> = {
     yeh: "ه:ye* ست:st _است:ast",
     elided: "ست:ast* س:as*",
   },
-  "1p": { consonant: "یم:im", vowel: "ییم:yim", heh: "_ایم:im", yeh: "_ایم:im" },
+  "1p": {
+    consonant: "یم:im",
+    vowel: "ییم:yim",
+    heh: "_ایم:im",
+    yeh: "_ایم:im",
+  },
   "2p": {
     consonant: "ید:id ین:in*",
     vowel: "یید:yid یین:yin*",
@@ -117,7 +125,11 @@ const PRESENT_SUBJECT_FORMS: Record<Person, SuffixForms> = {
     contracted: "ین:in ید:id",
     vowel: "یید:yid ین:yn* یین:yin* ید:yd*",
   },
-  "3p": { consonant: "ند:and ن:an*", contracted: "ن:an", vowel: "یند:yand ن:n*" },
+  "3p": {
+    consonant: "ند:and ن:an*",
+    contracted: "ن:an",
+    vowel: "یند:yand ن:n*",
+  },
 };
 
 const PAST_SUBJECT_FORMS: Record<Person, SuffixForms> = {
@@ -150,6 +162,13 @@ const DEGREE: Slot = {
       forms: { consonant: "م:om مین:omin", yeh: "_ام:om _امین:omin" },
       partsOfSpeech: ["num"],
     },
+    // The spoken classifier of چهارتا adds no meaning.
+    {
+      features: ["spoken"],
+      cost: 5,
+      forms: afterAnyEnding("تا:tā"),
+      partsOfSpeech: ["num"],
+    },
   ],
 };
 
@@ -165,12 +184,12 @@ const NUMBER: Slot = {
         yeh: "ان:yān ا:yā*",
         elided: "گان:egān",
       },
-      partsOfSpeech: ["noun", "adj"],
+      partsOfSpeech: ["noun", "adj", "pron", "det"],
     },
     {
       features: ["plural"],
       cost: 6.5,
-      forms: { consonant: "ات:āt", yeh: "ات:yāt", elided: "ات:āt" },
+      forms: { consonant: "ات:āt ین:in", yeh: "ات:yāt", elided: "ات:āt" },
       partsOfSpeech: ["noun"],
     },
   ],
@@ -194,13 +213,19 @@ const DETERMINER: Slot = {
     {
       features: ["indefinite"],
       cost: 5,
+      partsOfSpeech: ["noun", "verb", "adj", "adv", "pron", "det", "num"],
       forms: { consonant: "ی:i", vowel: "یی:yi", heh: "_ای:i", yeh: "_ای:i" },
     },
-    ...createPersonSuffixes("possessive", PRONOUN_FORMS, 5.5).flatMap((suffix): Suffix[] => [
-      { ...suffix, partsOfSpeech: ["noun", "verb", "pron", "det", "num", "name"] },
-      // خوبم is "I am well" before it is "my good".
-      { ...suffix, cost: 7, partsOfSpeech: ["adj", "adv", "interj"] },
-    ]),
+    ...createPersonSuffixes("possessive", PRONOUN_FORMS, 5.5).flatMap(
+      (suffix): Suffix[] => [
+        {
+          ...suffix,
+          partsOfSpeech: ["noun", "verb", "pron", "det", "num"],
+        },
+        // خوبم is "I am well" before it is "my good".
+        { ...suffix, cost: 7, partsOfSpeech: ["adj", "adv"] },
+      ],
+    ),
   ],
 };
 

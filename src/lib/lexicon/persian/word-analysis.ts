@@ -5,12 +5,10 @@ import {
   SHORT_VOWEL_SOUNDS,
 } from "@/src/lib/lexicon/persian/letters";
 import {
-  createAnalyzer,
   type Analysis,
+  createAnalyzer,
 } from "@/src/lib/lexicon/persian/morphology";
 import { parseStem } from "@/src/lib/lexicon/persian/stems";
-import { findRowsPrefixing } from "@/src/lib/lexicon/sorted-table";
-import { getTable } from "@/src/lib/lexicon/word-pack";
 
 /** Kasra, or hamza on heh. The search key drops them, but they are a suffix. */
 const EZAFE_MARK = /[\u0650\u0654\u06C0]$/;
@@ -18,6 +16,8 @@ const SEPARATOR = /[ \u200C]/;
 const DIACRITIC = /[\u064B-\u065F\u0670]/g;
 const VOWELLED_LETTER = /([^\u064B-\u065F])\u0651?([\u064E-\u0650])(?!$)/g;
 
+const BASE_MAX_COST = 9;
+const MAX_COST_PER_STEM_LETTER = 1.6;
 const MISPLACED_SEPARATOR_COST = 3;
 const OMITTED_SEPARATOR_COST = 1.5;
 const LETTER_VARIANT_COST = 3;
@@ -29,11 +29,8 @@ function buildKey(text: string): string {
 
 const analyzeKey = createAnalyzer({
   buildSuffixKey: buildKey,
-  findStems: (key) =>
-    findRowsPrefixing(getTable("persian-stems"), key).map((row) => ({
-      stem: parseStem(row),
-      keyLength: row.cells[0]?.length ?? 0,
-    })),
+  stemTable: "persian-stems",
+  readStem: parseStem,
   mergesDoubleLetters: false,
 });
 
@@ -43,11 +40,34 @@ const analyzeKey = createAnalyzer({
  */
 export function analyzePersianWord(word: string): Analysis[] {
   return sortByCost(
-    analyzeKey(buildKey(word)).map((analysis) =>
-      analysis.spelling === word
-        ? analysis
-        : { ...analysis, cost: analysis.cost + getSpellingCost(word, analysis) },
-    ),
+    analyzeKey(buildKey(word))
+      .filter(isPlausible)
+      .map((analysis) =>
+        analysis.spelling === word
+          ? analysis
+          : {
+              ...analysis,
+              cost: analysis.cost + getSpellingCost(word, analysis),
+            },
+      ),
+  );
+}
+
+/**
+ * A short, rare stem with rare suffixes matches many an unknown word by chance:
+ * بتمن is Batman, and not "they are my idol".
+ */
+function isPlausible({ stem, spelling, cost }: Analysis): boolean {
+  const maxCost =
+    BASE_MAX_COST +
+    MAX_COST_PER_STEM_LETTER * stem.spelling.length -
+    stem.cost / 2;
+  const hasClearBoundary =
+    spelling.includes("\u200Cها") || EZAFE_MARK.test(spelling);
+  return (
+    cost <= maxCost ||
+    hasClearBoundary ||
+    (spelling === stem.spelling && stem.stemClass !== "present")
   );
 }
 
