@@ -25,7 +25,7 @@ type generator struct {
 
 // checkGenerated translates opts.count generated sentences, half from each language, and fails unless all pass.
 func checkGenerated(ctx context.Context, opts options, generator generator) error {
-	random := rand.New(rand.NewPCG(opts.seed, 0))
+	random := rand.New(rand.NewPCG(opts.seed, 0)) //nolint:gosec // The sentences must be reproducible from the seed.
 	passCount := 0
 	for index := range opts.count {
 		source := []string{"en", "fa"}[index%2]

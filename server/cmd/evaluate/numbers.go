@@ -23,8 +23,8 @@ var numberTemplates = map[string][]string{
 	},
 	"fa": {
 		"قیمت بلیت {price} است.", "این فرش رو {price} میدم", "کرایه تا فرودگاه {price} میشه؟",
-		"اتاق شبی {price} است و صبحانه {price}.", "ماهی قزل‌آلا {price}", "جمع کل: {price}",
-		"شما {price} دادید ولی صورت‌حساب {price} است.", "اتوبوس ساعت {time} حرکت می‌کند.", "ساعت {time} دم بازار میبینمت",
+		"اتاق شبی {price} است و صبحانه {price}.", "ماهی قزل\u200Cآلا {price}", "جمع کل: {price}",
+		"شما {price} دادید ولی صورت\u200Cحساب {price} است.", "اتوبوس ساعت {time} حرکت می\u200Cکند.", "ساعت {time} دم بازار میبینمت",
 		"موزه از ساعت {time} تا {time} باز است.", "لطفاً ساعت {time} بیدارم کنید، پروازم ساعت {time} است.",
 		"شماره من {phone} است.", "اگه راننده دیر کرد به {phone} زنگ بزن", "اگر {phone} جواب نداد، بعد از ساعت {time} با {phone} تماس بگیرید.",
 		"بعد از هر وعده {dose} مصرف کنید.", "دکتر دوز دارو را از {dose} به {dose} رساند.",
@@ -47,8 +47,8 @@ var (
 		{map[string]string{"en": "euros", "fa": "یورو"}, `euro|€|EUR|یورو`},
 	}
 	doseUnits = []unitName{
-		{map[string]string{"en": "mg", "fa": "میلی‌گرم"}, `mg|milligram|میلی.?گرم`},
-		{map[string]string{"en": "ml", "fa": "میلی‌لیتر"}, `ml|millilit|میلی.?لیتر`},
+		{map[string]string{"en": "mg", "fa": "میلی\u200Cگرم"}, `mg|milligram|میلی.?گرم`},
+		{map[string]string{"en": "ml", "fa": "میلی\u200Cلیتر"}, `ml|millilit|میلی.?لیتر`},
 	}
 	// digitSystems holds the zero of ASCII, Persian and Arabic-Indic digits.
 	digitSystems     = []rune{'0', '۰', '٠'}

@@ -17,9 +17,9 @@ var protectedTemplates = map[string][]string{
 	},
 	"fa": {
 		"برای رزرو صندلی {url} را باز کنید.", "نقشه اینجاست: {url}", "{url}", "صفحه درست {url} است یا {url}؟",
-		"قبل از رسیدن به {email} ایمیل بزنید.", "ایمیلم {email} و سایتم {url} است.", "درباره بلیت‌ها از {mention} بپرس {emoji}",
+		"قبل از رسیدن به {email} ایمیل بزنید.", "ایمیلم {email} و سایتم {url} است.", "درباره بلیت\u200Cها از {mention} بپرس {emoji}",
 		"{mention} مرسی بابت عکسا {emoji} خیلی قشنگن", "با {mention} و {mention} رفتم اونجا.",
-		"چه روزی بود در کویر {hashtag} {hashtag} {emoji}", "{emoji} عکس‌هایتان را با {hashtag} منتشر کنید!",
+		"چه روزی بود در کویر {hashtag} {hashtag} {emoji}", "{emoji} عکس\u200Cهایتان را با {hashtag} منتشر کنید!",
 		"شام {emoji} خوردیم ({url} را ببین).", "به {mention} بگو فرم را به {email} بفرستد یا در {url} بارگذاری کند {emoji}",
 	},
 }

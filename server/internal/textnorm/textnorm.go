@@ -68,7 +68,7 @@ func foldCharacter(character rune) rune {
 		return 'و'
 	case '\u0626': // yeh with hamza
 		return 'ی'
-	case '\u0629', '\u06BE', '\u06C0', '\u06C1', '\u06D5': // teh marbuta and the variants of heh
+	case '\u0629', '\u06BE', '\u06C0', '\u06C1', '\u06D5': // ta marbuta and the variants of heh
 		return 'ه'
 	case '\u2019':
 		return '\''

@@ -43,6 +43,7 @@ type candidate struct {
 // because the models translate a sentence best when they see all of it.
 var strategies = []func(*task) attempt{
 	(*task).encodePlain,
+	(*task).encodeMissingSimplified,
 	(*task).encodeMissingProtected,
 	(*task).encodeAllProtected,
 	(*task).encodeClauses,
@@ -54,24 +55,19 @@ func newTask(direction Direction, source string) *task {
 
 // encodePlain protects only phone numbers, which the models reorder, and writes times such as "half past 8" in digits.
 func (t *task) encodePlain() attempt {
-	return t.encode(func(quantity.Quantity) treatment { return keep })
+	return t.encode(nil, protect)
 }
 
-// encodeMissingProtected protects what the best candidate lacks. A number in words first gets a chance as digits.
+func (t *task) encodeMissingSimplified() attempt {
+	return t.encode(t.best.missing, simplify)
+}
+
 func (t *task) encodeMissingProtected() attempt {
-	return t.encode(func(current quantity.Quantity) treatment {
-		switch {
-		case !slices.Contains(t.best.missing, current):
-			return keep
-		case current.IsSpelled() && !current.IsPrice():
-			return writeDigits
-		}
-		return protect
-	})
+	return t.encode(t.best.missing, protect)
 }
 
 func (t *task) encodeAllProtected() attempt {
-	return t.encode(func(quantity.Quantity) treatment { return protect })
+	return t.encode(t.quantities.ListRequired(), protect)
 }
 
 // encodeClauses gives the engine shorter texts, from which it drops and repeats less.
@@ -91,20 +87,22 @@ func (t *task) encodeClauses() attempt {
 type treatment int
 
 const (
-	keep treatment = iota
-	writeDigits
+	// simplify writes the quantity in digits with a unit that the models know. The check restores the true unit.
+	simplify treatment = iota
+	// protect writes a code, which becomes the quantity in the target language.
 	protect
 )
 
-func (t *task) encode(chooseTreatment func(quantity.Quantity) treatment) attempt {
+// encode applies treatment to the selected quantities, and the glossary to the other words.
+func (t *task) encode(selected []quantity.Quantity, treatment treatment) attempt {
 	var substitutions []placeholder.Substitution
 	for _, current := range t.quantities.ListRequired() {
 		substitution := placeholder.Substitution{Start: current.Start, End: current.End}
-		switch treatment := chooseTreatment(current); {
-		case treatment == protect || current.IsPhoneNumber():
+		switch isSelected := slices.Contains(selected, current); {
+		case isSelected && treatment == protect || current.IsPhoneNumber():
 			substitution.Text = current.Format(t.direction.getTargetLanguage())
-		case treatment == writeDigits || current.IsSpelledTime():
-			substitution.Text, substitution.IsVisible = current.Format(t.direction.getSourceLanguage()), true
+		case isSelected || current.IsSpelledTime():
+			substitution.Text, substitution.IsVisible = current.Simplify().Format(t.direction.getSourceLanguage()), true
 		default:
 			continue
 		}
@@ -138,7 +136,7 @@ func (t *task) finishAttempt(translations []string) {
 		if hasLoop || hasImplausibleLength(text, translation) {
 			penalty++
 		}
-		if body, _ := cutFinalMarks(translation); body == "" {
+		if trimFinalMarks(translation) == "" {
 			translation, penalty = text, penalty+missingTextPenalty
 		}
 		clauses[index] = copyFinalMarks(text, quantity.NormalizeDigits(translation, language))

@@ -10,12 +10,20 @@ import (
 	"hamzaban.app/server/internal/translation/wordset"
 )
 
-// maxIdiomWordCount is the length of the longest idiom that is looked for inside a clause.
-const maxIdiomWordCount = 7
+const (
+	// maxPhraseWordCount spares longer sentences the lookup.
+	maxPhraseWordCount = 20
+	// maxIdiomWordCount is the length of the longest idiom that is looked for inside a clause.
+	maxIdiomWordCount = 5
+)
 
 var (
 	// subordinators make the idiom after them part of a longer clause.
 	subordinators = wordset.New(`که اگر اگه تا وقتی`)
+	// intensifiers before an idiom belong to it.
+	intensifiers = wordset.New(`خیلی واقعا واقعاً`)
+	// openers are often typed before a phrase without a comma.
+	openers       = wordset.New(`سلام ببخشید آقا خانم مرسی ممنون hi hello hey sorry thanks`)
 	questionWords = wordset.New(`چه چی چیه چیست چند چنده چقدر چقدره چطور چطوره چطوری چطورید چطورین چرا کجا کجاست کجایی کجایین کی کدام کدوم آیا`)
 )
 
@@ -87,15 +95,19 @@ func (t phraseTable) addWordings(phrase Phrase, direction Direction, wordings []
 // buildPhraseKey is the search key without spaces or sentence punctuation, so that "می خوام" matches "میخوام!".
 func buildPhraseKey(text string) string {
 	return strings.Map(func(character rune) rune {
-		if character == ' ' || character == '-' || strings.ContainsRune(finalMarks, character) {
+		if character == ' ' || character == '-' || isFinalMark(character) {
 			return -1
 		}
 		return character
 	}, textnorm.BuildSearchKey(text))
 }
 
-// findPhrase looks text, whose key is key, up as a whole.
-func (t phraseTable) findPhrase(direction Direction, text, key string) *phraseEntry {
+// findPhrase looks text up as a whole.
+func (t phraseTable) findPhrase(direction Direction, text string) *phraseEntry {
+	if strings.Count(text, " ") >= maxPhraseWordCount {
+		return nil
+	}
+	key := buildPhraseKey(text)
 	statement, question := t[phraseKey{direction, key, false}], t[phraseKey{direction, key, true}]
 	switch {
 	case isQuestion(text):
@@ -123,17 +135,18 @@ func (t phraseTable) splitSentence(direction Direction, sentence string) []piece
 	if len(t) == 0 {
 		return []piece{{text: sentence}}
 	}
-	clauses := segment.SplitClauses(sentence)
-	keys := make([]string, len(clauses))
-	for index, clause := range clauses {
-		keys[index] = buildPhraseKey(clause)
-	}
-	if phrase := t.findPhrase(direction, sentence, strings.Join(keys, "")); phrase != nil {
+	if phrase := t.findPhrase(direction, sentence); phrase != nil {
 		return []piece{{sentence, phrase}}
 	}
+	if opener, rest, _ := strings.Cut(sentence, " "); openers[strings.ToLower(opener)] && strings.Contains(rest, " ") {
+		if phrase := t.findPhrase(direction, rest); phrase != nil {
+			return []piece{{opener + " ", t.findPhrase(direction, opener)}, {rest, phrase}}
+		}
+	}
 	var pieces []piece
+	clauses := segment.SplitClauses(sentence)
 	for index, clause := range clauses {
-		phrase := t.findPhrase(direction, clause, keys[index])
+		phrase := t.findPhrase(direction, clause)
 		isLastClause := index == len(clauses)-1 && strings.Contains(clause, " ")
 		switch {
 		case phrase != nil && (phrase.note != nil || isLastClause):
@@ -154,7 +167,7 @@ func (t phraseTable) splitSentence(direction Direction, sentence string) []piece
 func (t phraseTable) matchRemainingPieces(direction Direction, pieces []piece) {
 	for index, piece := range pieces {
 		if piece.phrase == nil {
-			pieces[index].phrase = t.findPhrase(direction, piece.text, buildPhraseKey(piece.text))
+			pieces[index].phrase = t.findPhrase(direction, piece.text)
 		}
 	}
 }
@@ -165,7 +178,7 @@ func (t phraseTable) appendPersianClause(pieces []piece, clause string) []piece 
 	words := strings.SplitAfter(clause, " ")
 	unmatchedStart := 0
 	for end := 2; end <= len(words); end++ {
-		if !persian.IsLikelyVerb(strings.TrimRight(words[end-1], " "+finalMarks)) {
+		if !persian.IsLikelyVerb(trimFinalMarks(words[end-1])) {
 			continue
 		}
 		first := max(unmatchedStart, end-maxIdiomWordCount)
@@ -178,6 +191,9 @@ func (t phraseTable) appendPersianClause(pieces []piece, clause string) []piece 
 			if phrase == nil || phrase.note == nil || isQuestion(clause) && end == len(words) ||
 				start > 0 && subordinators[strings.TrimSpace(words[start-1])] {
 				continue
+			}
+			for start > unmatchedStart && intensifiers[strings.TrimSpace(words[start-1])] {
+				start--
 			}
 			pieces = appendUnmatched(pieces, strings.Join(words[unmatchedStart:start], ""))
 			pieces = append(pieces, piece{strings.Join(words[start:end], ""), phrase})

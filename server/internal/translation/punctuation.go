@@ -2,27 +2,36 @@ package translation
 
 import (
 	"strings"
-	"unicode"
 	"unicode/utf8"
 
 	"hamzaban.app/server/internal/translation/persian"
 	"hamzaban.app/server/internal/translation/wordset"
 )
 
-// finalMarks can end a sentence or a clause.
-const finalMarks = ".!?؟…۔,،;؛:"
-
 var (
-	englishPunctuation = strings.NewReplacer("؟", "?", "،", ",", "؛", ";", "۔", ".", "«", `"`, "»", `"`, "’", "'", "٪", "%")
+	englishPunctuation = strings.NewReplacer("؟", "?", "،", ",", "؛", ";", "۔", ".", "«", `"`, "»", `"`, "“", `"`, "”", `"`, "‘", "'", "’", "'", "٪", "%")
 	// clauseStarters are the words that certainly lose their capital after a comma, because no name is among them.
 	clauseStarters = wordset.New(`A An And Are But Can Could Did Do Don't For Go Have He How If In Is It It's Let Let's My No Not Please
 		She So Thank Thanks That That's The Then There They This We We'll What What's When Where Which Who Why Yes You You're Your`)
 )
 
+// isFinalMark reports whether character can end a sentence or a clause.
+func isFinalMark(character rune) bool {
+	switch character {
+	case '.', '!', '?', '؟', '…', '۔', ',', '،', ';', '؛', ':':
+		return true
+	}
+	return false
+}
+
+// trimFinalMarks removes the punctuation and spaces at the end of text.
+func trimFinalMarks(text string) string {
+	return strings.TrimRightFunc(text, func(character rune) bool { return character == ' ' || isFinalMark(character) })
+}
+
 // cutFinalMarks splits text before the punctuation at its end.
 func cutFinalMarks(text string) (body, marks string) {
-	text = strings.TrimRight(text, " ")
-	body = strings.TrimRight(text, finalMarks+" ")
+	body = trimFinalMarks(text)
 	return body, strings.ReplaceAll(text[len(body):], " ", "")
 }
 
@@ -36,16 +45,22 @@ func isQuestion(text string) bool {
 func copyFinalMarks(source, translation string) string {
 	_, sourceMarks := cutFinalMarks(source)
 	body, marks := cutFinalMarks(translation)
-	last, _ := utf8.DecodeLastRuneInString(body)
 	switch {
 	case strings.HasSuffix(body, ".m") && marks == "." && sourceMarks != ".": // the period of "a.m." or "p.m."
 		return translation + sourceMarks
-	case sourceMarks == "" && (isQuestion(translation) || strings.ContainsAny(source[max(0, len(source)-1):], `"'`)):
+	case sourceMarks == "" && (isQuestion(translation) || endsWithQuotedMark(source)):
 		return translation
-	case marks == "" && strings.ContainsRune(`"”»`, last) && strings.ContainsAny(body[max(0, len(body)-4):], ".!?"):
-		return translation // The mark is inside the quotation.
+	case endsWithQuotedMark(translation):
+		return translation
 	}
 	return body + sourceMarks
+}
+
+// endsWithQuotedMark reports whether the final punctuation of text stands inside a quotation.
+func endsWithQuotedMark(text string) bool {
+	quoted := strings.TrimRight(text, `"”»'`)
+	_, marks := cutFinalMarks(quoted)
+	return quoted != text && marks != ""
 }
 
 // joinClauses joins the translations of the parts of one sentence.
@@ -53,7 +68,7 @@ func joinClauses(clauses []string) string {
 	joined := clauses[0]
 	for _, clause := range clauses[1:] {
 		_, marks := cutFinalMarks(joined)
-		if firstWord, _, _ := strings.Cut(clause, " "); clauseStarters[strings.TrimRight(firstWord, finalMarks)] && !strings.ContainsAny(marks, ".!?:") {
+		if firstWord, _, _ := strings.Cut(clause, " "); clauseStarters[trimFinalMarks(firstWord)] && !strings.ContainsAny(marks, ".!?:") {
 			clause = strings.ToLower(clause[:1]) + clause[1:]
 		}
 		joined += " " + clause
@@ -68,8 +83,13 @@ func polishSentence(direction Direction, sentence string) string {
 	}
 	sentence = englishPunctuation.Replace(sentence)
 	// A word such as iPhone keeps its first letter.
-	if len(sentence) > 1 && unicode.IsLower(rune(sentence[0])) && sentence[0] < utf8.RuneSelf && !unicode.IsUpper(rune(sentence[1])) {
-		return strings.ToUpper(sentence[:1]) + sentence[1:]
+	if len(sentence) > 1 && 'A' <= sentence[1] && sentence[1] <= 'Z' {
+		return sentence
 	}
-	return sentence
+	return capitalize(sentence)
+}
+
+func capitalize(text string) string {
+	_, size := utf8.DecodeRuneInString(text)
+	return strings.ToUpper(text[:size]) + text[size:]
 }

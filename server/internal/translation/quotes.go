@@ -14,6 +14,8 @@ type quotedSentence struct {
 	hasOpening, hasClosing bool
 	// isLeftOpen is true when text ends with a closing mark that the source has only in a later sentence.
 	isLeftOpen bool
+	// isReopened is true when text starts with an opening mark that the source has only in an earlier sentence.
+	isReopened bool
 }
 
 // separateQuotes removes the marks at the ends of sentence that enclose all of it or have no partner in it.
@@ -35,7 +37,7 @@ func separateQuotes(sentence string) quotedSentence {
 		case isLast && (len(openOffsets) == 0 || openOffsets[len(openOffsets)-1] == 0):
 			quoted.hasClosing, quoted.text = true, strings.TrimSuffix(quoted.text, string(character))
 		case len(openOffsets) == 0:
-			quoted.text = `"` + quoted.text
+			quoted.isReopened, quoted.text = true, `"`+quoted.text
 		default:
 			openOffsets = openOffsets[:len(openOffsets)-1]
 		}
@@ -50,6 +52,24 @@ func separateQuotes(sentence string) quotedSentence {
 	}
 	quoted.text = strings.TrimSpace(quoted.text)
 	return quoted
+}
+
+// closeQuotation ends the quotation that the last sentences of segments have left open, if there is one.
+func closeQuotation(segments []plannedSegment) {
+	var last *quotedSentence
+	for index := len(segments) - 1; index >= 0 && segments[index].text != "\n"; index-- {
+		quotes := &segments[index].quotes
+		if last == nil && quotes.text != "" {
+			last = quotes
+		}
+		if quotes.hasClosing {
+			return
+		}
+		if quotes.hasOpening || quotes.isLeftOpen {
+			last.hasClosing = true
+			return
+		}
+	}
 }
 
 // restoreQuotes gives translation, which is polished, the marks that the source had at its ends.

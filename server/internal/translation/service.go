@@ -75,7 +75,10 @@ func (s *Service) Translate(ctx context.Context, direction Direction, text strin
 
 	var result Result
 	var translation strings.Builder
-	for _, planned := range segments {
+	for index, planned := range segments {
+		if index > 0 && len(planned.pieces) > 0 && len(segments[index-1].pieces) > 0 {
+			translation.WriteByte(' ') // The source has no space after its period.
+		}
 		translation.WriteString(result.assembleSegment(direction, planned))
 	}
 	result.Text = spans.Restore(translation.String())
@@ -88,6 +91,9 @@ func (s *Service) planSegments(direction Direction, text string) (segments []pla
 		planned := plannedSegment{text: current.Text}
 		if current.IsSentence && strings.ContainsFunc(current.Text, direction.isSourceLetter) {
 			planned.quotes = separateQuotes(current.Text)
+			if planned.quotes.isReopened {
+				closeQuotation(segments)
+			}
 			for _, piece := range phrases.splitSentence(direction, planned.quotes.text) {
 				var pieceTask *task
 				if piece.phrase == nil && strings.ContainsFunc(piece.text, direction.isSourceLetter) {

@@ -1,6 +1,8 @@
 package translation
 
 import (
+	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -15,6 +17,13 @@ var (
 	// englishRewriter removes the period that the models take for the end of a sentence, and the apostrophe that they
 	// know less well.
 	englishRewriter = strings.NewReplacer("Mr. ", "Mr ", "Mrs. ", "Mrs ", "Ms. ", "Ms ", "Dr. ", "Dr ", "St. ", "St ", "Prof. ", "Professor ", "’", "'")
+
+	elongationPattern = regexp.MustCompile(`a{3,}|e{3,}|h{3,}|i{3,}|l{3,}|m{3,}|o{3,}|s{3,}|u{3,}|y{3,}|z{3,}`)
+	// totalPattern matches a seller's "میشه 250 هزار تومن", which the models read as "could be".
+	totalPattern       = regexp.MustCompile(`^(جمعاً? )?می[ \x{200C}]?شه (\d[^؟?]*)$`)
+	prohibitionPattern = regexp.MustCompile(`^no ((?:[a-z]+ing|food|drinks?|alcohol|dogs|pets|cameras|phones|shoes|bicycles|flash)` +
+		`(?: or [a-z]+)?)(?: allowed| permitted)?((?: (?:in|on|at|inside|beyond) [a-z ]+| here)?)([.!]*)$`)
+	attributionPattern = regexp.MustCompile(`^["“]([^"“”]+)([,?!])["”] ([A-Za-z][^"“”]{0,60} (?:said|says|added|asked|replied|wrote))\.$`)
 )
 
 func (d Direction) getSourceLanguage() quantity.Language {
@@ -42,9 +51,66 @@ func (d Direction) isSourceLetter(character rune) bool {
 // prepareSource rewrites a sentence into the form that the models translate best.
 func prepareSource(direction Direction, sentence string) string {
 	if direction == PersianToEnglish {
-		return persian.RemoveVowelMarks(sentence)
+		return totalPattern.ReplaceAllString(shortenElongations(sentence), "${1}می\u200Cشود $2")
 	}
-	return englishRewriter.Replace(convertCapitals(sentence))
+	sentence = englishRewriter.Replace(shortenElongations(convertCapitals(sentence)))
+	return moveAttribution(rewriteProhibition(sentence))
+}
+
+// shortenElongations undoes the letters that a chat repeats for emphasis: "sooooo" becomes "soo" and سلاااام becomes سلام.
+// Capitals and words with digits stay, because they can be codes.
+func shortenElongations(sentence string) string {
+	words := strings.Split(sentence, " ")
+	for index, word := range words {
+		if !hasElongation(word) || strings.ContainsFunc(word, unicode.IsDigit) {
+			continue
+		}
+		characters := []rune(word)
+		switch shortened := slices.Compact(slices.Clone(characters)); {
+		case !persian.IsLetter(characters[0]):
+			words[index] = elongationPattern.ReplaceAllStringFunc(word, func(run string) string { return run[:2] })
+		case len(shortened) == 1:
+			words[index] = "هاها" // خخخخ and هههه are laughter.
+		default:
+			words[index] = string(shortened)
+		}
+	}
+	return strings.Join(words, " ")
+}
+
+func hasElongation(word string) bool {
+	var previous, beforePrevious rune
+	for _, character := range word {
+		if character == previous && previous == beforePrevious && unicode.IsLetter(character) {
+			return true
+		}
+		previous, beforePrevious = character, previous
+	}
+	return false
+}
+
+// rewriteProhibition spells out a sign such as "No fishing", which the models read as "without fishing".
+func rewriteProhibition(sentence string) string {
+	if !strings.HasPrefix(sentence, "No ") {
+		return sentence
+	}
+	match := prohibitionPattern.FindStringSubmatch(strings.ToLower(sentence))
+	if match == nil || match[1] == "kidding" || match[1] == "thing" {
+		return sentence
+	}
+	return capitalize(match[1]) + " is prohibited" + match[2] + match[3]
+}
+
+// moveAttribution turns `"I am tired," she said.` into `She said: "I am tired."`, which is the only Persian order.
+func moveAttribution(sentence string) string {
+	if !strings.HasPrefix(sentence, `"`) && !strings.HasPrefix(sentence, "“") {
+		return sentence
+	}
+	match := attributionPattern.FindStringSubmatch(sentence)
+	if match == nil {
+		return sentence
+	}
+	return capitalize(match[3]) + `: "` + match[1] + strings.Replace(match[2], ",", ".", 1) + `"`
 }
 
 // convertCapitals turns a sentence in capitals into sentence case. Acronyms and codes such as B12 stay as they are.
@@ -60,8 +126,8 @@ func convertCapitals(sentence string) string {
 			continue
 		}
 		words[index] = strings.ToLower(word)
-		if characters := []rune(words[index]); index == 0 {
-			words[index] = string(unicode.ToUpper(characters[0])) + string(characters[1:])
+		if index == 0 {
+			words[index] = capitalize(words[index])
 		}
 	}
 	return strings.Join(words, " ")

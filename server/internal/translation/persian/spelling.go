@@ -8,6 +8,9 @@ import (
 	"hamzaban.app/server/internal/translation/wordset"
 )
 
+// nonJoiningLetters never connect to the next letter, so they need no ZWNJ.
+const nonJoiningLetters = "اآدذرزژو"
+
 var (
 	verbPrefixes = wordset.New(`می نمی برمی برنمی درمی درنمی بازمی بازنمی فرومی فرامی وامی`)
 	// wordsAfterMay follow the noun می (the month of May), and end like verbs.
@@ -22,7 +25,9 @@ var (
 	// spelledLetters follow بی in acronyms such as BBC.
 	spelledLetters = wordset.New(`بی سی ام ای اس دی پی تی آی آر`)
 	// compounds have a ZWNJ in place of the hyphen. Compounds that are also correct with a space are left alone.
-	compounds = wordset.New(`آن-ها سه-شنبه پنج-شنبه یک-شنبه میلی-گرم میلی-لیتر میلی-متر سانتی-متر سانتی-گراد`)
+	compounds = wordset.New(`سه-شنبه پنج-شنبه یک-شنبه میلی-گرم میلی-لیتر میلی-متر سانتی-متر سانتی-گراد`)
+	// solidHeads take their suffix without a ZWNJ: آنها, بیشتر.
+	solidHeads = wordset.New(`آن این بیش کم`)
 	// standardSpellings maps the words that the models write without their tanwin or hamza.
 	standardSpellings = indexStandardSpellings(`لطفاً واقعاً تقریباً کاملاً معمولاً اصلاً حتماً قبلاً بعداً فعلاً احتمالاً دقیقاً فوراً اخیراً
 		قطعاً مطمئناً نسبتاً مستقیماً ظاهراً صرفاً مثلاً مجدداً شخصاً رسماً عمدتاً اساساً عملاً موقتاً دائماً مخصوصاً خصوصاً شدیداً عمیقاً
@@ -50,7 +55,7 @@ func StandardizeSpelling(text string) string {
 			left := cutLastLetters(words[index-1])
 			isMonth := index > 1 && words[index-2] == "ماه" && left == "می" && !IsLikelyVerb(letters)
 			if left != "" && letters != "" && !isMonth && isOneWord(left, letters) {
-				standard.WriteString(ZWNJ)
+				standard.WriteString(selectJoiner(left, letters))
 			} else {
 				standard.WriteByte(' ')
 			}
@@ -73,6 +78,15 @@ func standardizeWord(word string) string {
 		}
 	}
 	return word
+}
+
+// selectJoiner returns ZWNJ, or nothing where left and right are written solid.
+func selectJoiner(left, right string) string {
+	last, _ := utf8.DecodeLastRuneInString(left)
+	if (strings.ContainsRune(nonJoiningLetters, last) || solidHeads[left]) && !strings.HasPrefix(right, "ا") {
+		return ""
+	}
+	return ZWNJ
 }
 
 func isOneWord(left, right string) bool {
@@ -100,6 +114,7 @@ func cutFirstLetters(word string) string {
 // LocalizePunctuation writes the Persian comma, semicolon, question mark and quotation marks.
 // A comma between two digits stays, and so do quotation marks that do not pair up.
 func LocalizePunctuation(text string) string {
+	text = strings.ReplaceAll(text, "، و ", " و ") // Persian has no comma before "and".
 	if !strings.ContainsAny(text, `,;?"“”`) {
 		return text
 	}
@@ -128,14 +143,4 @@ func isBetweenDigits(text string, offset int) bool {
 	previous, _ := utf8.DecodeLastRuneInString(text[:offset])
 	next, _ := utf8.DecodeRuneInString(text[offset+1:])
 	return '0' <= previous && previous <= '9' && '0' <= next && next <= '9'
-}
-
-// RemoveVowelMarks drops the short-vowel marks, shadda and sukun, which the models seldom saw. Tanwin stays.
-func RemoveVowelMarks(text string) string {
-	return strings.Map(func(character rune) rune {
-		if '\u064E' <= character && character <= '\u0652' {
-			return -1
-		}
-		return character
-	}, text)
 }

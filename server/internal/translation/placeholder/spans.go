@@ -114,7 +114,7 @@ func measureWord(text string) int {
 			}
 			return offset
 		}
-		if offset > 0 && measureEmoji(text[offset:]) > 0 {
+		if offset > 0 && isEmojiBase(character, text[offset:]) {
 			return offset
 		}
 	}
@@ -128,7 +128,7 @@ func measureEmoji(text string) int {
 		character, size := utf8.DecodeRuneInString(text[length:])
 		isModifier := character == '\u200D' || character == '\uFE0E' || character == '\uFE0F' || character == '\u20E3' ||
 			0xE0020 <= character && character <= 0xE007F
-		if !isEmojiBase(character, text[length+size:]) && (!isModifier || length == 0) {
+		if !isEmojiBase(character, text[length:]) && (!isModifier || length == 0) {
 			break
 		}
 		length += size
@@ -136,10 +136,11 @@ func measureEmoji(text string) int {
 	return length
 }
 
-func isEmojiBase(character rune, rest string) bool {
+// isEmojiBase reports whether character, the first of text, starts an emoji.
+func isEmojiBase(character rune, text string) bool {
 	switch {
 	case '0' <= character && character <= '9' || character == '#' || character == '*':
-		return strings.HasPrefix(strings.TrimPrefix(rest, "\uFE0F"), "\u20E3") // a keycap
+		return strings.HasPrefix(strings.TrimPrefix(text[1:], "\uFE0F"), "\u20E3") // a keycap
 	case character < '©' || '®' < character && character < '‼':
 		return false
 	}

@@ -37,24 +37,22 @@ func (q Quantity) IsPhoneNumber() bool {
 	return q.kind == phoneNumber
 }
 
-// IsSpelled reports whether the number of q is written in words. A time such as "8 و نیم" counts as words.
-func (q Quantity) IsSpelled() bool {
-	return q.isSpelled
-}
-
 // IsSpelledTime reports whether q is a time of day whose minutes are written in words.
 func (q Quantity) IsSpelledTime() bool {
 	return q.isSpelled && q.kind == clockNumber
 }
 
-// IsPrice reports whether q is an amount with a currency.
-func (q Quantity) IsPrice() bool {
-	return q.kind == amountNumber && q.unit.isCurrency()
-}
-
-// HasNumber is false for a unit that stands alone.
-func (q Quantity) HasNumber() bool {
-	return q.kind != noNumber
+// Simplify returns q with a dollar for a toman or a rial, and a Gregorian month for an Iranian one. The models keep
+// these units and the sentence around them, and Compare then puts the true unit back.
+func (q Quantity) Simplify() Quantity {
+	switch {
+	case q.kind == noNumber || q.unit == nil:
+	case q.unit.kind == localCurrency:
+		q.unit = dollar
+	case q.unit.kind == iranianMonth:
+		q.unit = january
+	}
+	return q
 }
 
 // Compare checks that translation, which is in language, has the quantities of s. Where a number has the right value
@@ -81,9 +79,7 @@ func (s Sentence) Compare(translation string, language Language) Comparison {
 				return source.kind == noNumber && target.namesUnit(source.unit)
 			}
 			candidate := unmatched[index]
-			// These prices are always rewritten: "250 Thousand Toman" and "250 هزار و 500 تومن" are hard to check.
-			isLocalPrice := source.unit != nil && source.unit.kind == localCurrency && source.unit == candidate.unit
-			if isLocalPrice || !s.agreesOnUnit(source, target, candidate) {
+			if source.isHarderToCheckAs(candidate) || !s.agreesOnUnit(source, target, candidate) {
 				edits = append(edits, edit{candidate.Start, candidate.End, source.Format(language)})
 			}
 			unmatched = slices.Delete(unmatched, index, index+1)
@@ -107,12 +103,22 @@ func (q Quantity) hasValueOf(other Quantity) bool {
 	return q.value == other.value || q.value != "" && q.value == other.alternateValue || other.value != "" && q.alternateValue == other.value
 }
 
+// isHarderToCheckAs reports whether candidate has the value and unit of q in a form that a reader cannot compare at a
+// glance, such as "93 هزار و 500" for 93,500, or "250 Thousand Toman".
+func (q Quantity) isHarderToCheckAs(candidate Quantity) bool {
+	if q.unit != candidate.unit {
+		return false
+	}
+	isRespelled := q.isDigitsOnly && !candidate.isDigitsOnly && !candidate.isOptional && !candidate.amount.isOrdinal
+	return isRespelled && q.value == candidate.value && q.amount.value > 2 || q.unit != nil && q.unit.kind == localCurrency
+}
+
 // agreesOnUnit allows a unit to stand apart from its number on one side, as in "$5 to $10" and "5 تا 10 دلار".
 func (s Sentence) agreesOnUnit(source Quantity, target Sentence, candidate Quantity) bool {
-	switch {
-	case source.unit == candidate.unit:
+	switch source.unit {
+	case candidate.unit:
 		return true
-	case source.unit == nil:
+	case nil:
 		// A measure is often spelled in a way that the unit table lacks, so only other kinds count as invented.
 		return s.namesUnit(candidate.unit) || candidate.unit.kind == measure
 	}
@@ -120,8 +126,9 @@ func (s Sentence) agreesOnUnit(source Quantity, target Sentence, candidate Quant
 }
 
 // hasDetachedUnit reports whether s names unit without a number, as in "tomorrow morning at 9".
+// A currency never counts, because the reader could not tell which number it belongs to.
 func (s Sentence) hasDetachedUnit(unit *unit) bool {
-	return s.detachedUnits[unit] || unit.kind == dayPeriod && s.detachedUnits[night]
+	return s.detachedUnits[unit] && !unit.isCurrency() || unit.kind == dayPeriod && s.detachedUnits[night]
 }
 
 func (s Sentence) namesUnit(unit *unit) bool {
@@ -135,7 +142,7 @@ func (s Sentence) countInventedNumbers(unmatched []Quantity) int {
 		isImplied := slices.ContainsFunc(s.quantities, func(source Quantity) bool {
 			return source.isOptional && source.hasValueOf(candidate)
 		})
-		if candidate.HasNumber() && (!candidate.isSpelled || candidate.unit.isCurrency()) && !isImplied {
+		if candidate.kind != noNumber && (!candidate.isSpelled || candidate.unit.isCurrency()) && !isImplied {
 			count++
 		}
 	}

@@ -22,7 +22,7 @@ const maxDayOfMonth = 31
 var (
 	separatorReplacer = strings.NewReplacer("٫", ".", "٬", ",")
 	// persianGroupsPattern matches thousands that Persian writers separate with a period, a slash or their own comma.
-	persianGroupsPattern = regexp.MustCompile(`\b[1-9]\d{0,2}(?:(?:[./،]\d{3})+ ?(?:توم|ریال)|(?:[./،]\d{3})*[./،]000\b|(?:،\d{3})+\b|(?:\.\d{3}){2,3}\b(?:[^.]|$))`)
+	persianGroupsPattern = regexp.MustCompile(`\b[1-9]\d{0,2}(?:(?:[./،]\d{3})+ ?(?:توم|ریال)|(?:[./،]\d{3})*[./،]000\b|(?:،\d{3})+\b|(?:\.\d{3}){2}(?:[^.\d]|$))`)
 	// slashDecimalPattern matches the Persian decimal slash, which only a unit tells from a fraction or a date.
 	slashDecimalPattern   = regexp.MustCompile(`(?:^|[^\d/])\d+/\d{1,2} ?(?:میلی|میکرو|هزار|درصد|٪|%|کیلو|گرم|لیتر|متر|سانت|درجه|دلار|یورو|سی.?سی)`)
 	commonFractionPattern = regexp.MustCompile(`(?:^|\D)(?:1/[234]|2/3|3/4)\D`)

@@ -48,8 +48,8 @@ type Quantity struct {
 	digits string
 	amount amount
 	unit   *unit
-	// isSpelled is true when the number has no digits.
-	isSpelled bool
+	// isSpelled is true when the number starts with a word, and isDigitsOnly when it is an amount without any word.
+	isSpelled, isDigitsOnly bool
 	// isOptional is true when a translation may leave the number out, as with "one" and "first".
 	isOptional bool
 	// isRangeStart is true for the first number of "5 to 10 dollars", which shares the unit of the second.
@@ -118,6 +118,9 @@ func (p *parser) readQuantity(index int, firstUnit *unit, afterUnit int) (quanti
 	}
 	quantity, next = p.readNumber(start, firstUnit.isCurrency())
 	if next == start {
+		return Quantity{}, index
+	}
+	if p.hasTokens(start, "سی", "دی") { // CD, not the 30th of Dey
 		return Quantity{}, index
 	}
 	isOneWord := quantity.isSpelled && next == start+1
@@ -208,7 +211,7 @@ func (p *parser) readNumber(index int, isPrice bool) (quantity Quantity, next in
 	}
 	quantity = Quantity{kind: amountNumber, amount: amount, value: sign + formatValue(amount.value), isSpelled: !p.getToken(start).hasDigits()}
 	if next == start+1 && !quantity.isSpelled {
-		quantity.digits = sign + p.getText(start)
+		quantity.digits, quantity.isDigitsOnly = sign+p.getText(start), true
 	} else {
 		quantity.digits = sign + groupDigits(formatValue(amount.value))
 	}

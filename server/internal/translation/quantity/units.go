@@ -32,6 +32,8 @@ type unitForm struct {
 }
 
 var (
+	dollar     = &unit{currency, "dollars", "دلار"}
+	january    = &unit{gregorianMonth, "January", "ژانویه"}
 	beforeNoon = &unit{dayPeriod, "am", "صبح"}
 	afterNoon  = &unit{dayPeriod, "pm", "بعدازظهر"}
 	// night is beforeNoon or afterNoon, depending on the hour.
@@ -42,7 +44,7 @@ var (
 var unitSpellings = map[*unit]string{
 	{localCurrency, "tomans", "تومان"}: "toman|tooman|toomans|toumans|touman|irt|تومن",
 	{localCurrency, "rials", "ریال"}:   "rial|riyal|riyals|irr",
-	{currency, "dollars", "دلار"}:      "dollar|$|us$|usd|bucks|us dollars|u.s. dollars",
+	dollar:                             "dollar|$|us$|usd|bucks|us dollars|u.s. dollars",
 	{currency, "euros", "یورو"}:        "euro|€|eur|یورویی",
 	{currency, "pounds", "پوند"}:       "pound|£|gbp|quid|lb|lbs",
 	{currency, "lira", "لیر"}:          "liras|₺|لیره",
@@ -67,7 +69,7 @@ var unitSpellings = map[*unit]string{
 	afterNoon:  "p.m.|p.m|in the afternoon|in the evening|afternoon|evening|noon|بعد از ظهر|بعد ازظهر|ظهر|عصر|غروب",
 	night:      "night|tonight|midnight|امشب|دیشب|نیمه شب|نصف شب",
 
-	{gregorianMonth, "January", "ژانویه"}:    "jan",
+	january: "jan",
 	{gregorianMonth, "February", "فوریه"}:    "feb",
 	{gregorianMonth, "March", "مارس"}:        "mar|مارچ",
 	{gregorianMonth, "April", "آوریل"}:       "apr|آپریل",
@@ -124,6 +126,8 @@ func listVariants(unit *unit, spelling string) []string {
 	switch {
 	case spelling == "":
 		return nil
+	case unit.kind == iranianMonth && isPersian(spelling) && !slices.Contains(homographs, spelling):
+		return []string{spelling, spelling + "ه", spelling + " ماه", spelling + "ماه", "ماه " + spelling}
 	case unit.isMonth() && isPersian(spelling):
 		return []string{spelling, spelling + " ماه", spelling + "ماه", "ماه " + spelling}
 	case unit.isMonth():
