@@ -24,11 +24,12 @@ export const files: FileAccess = {
     const { assets } = await getDocumentAsync({ type: mimeType });
     const asset = assets?.[0];
     if (!asset) return null;
-    const file = new File(asset.uri);
+    // The picker returns a copy in the cache. Its size is exact; on Android, asset.size is the provider's claim.
+    const copy = new File(asset.uri);
     return {
       name: asset.name,
-      sizeBytes: asset.size ?? file.size,
-      readBytes: () => file.bytes(),
+      sizeBytes: copy.size,
+      readBytes: () => copy.bytes().finally(() => copy.delete()),
     };
   },
   deleteCachedFiles() {

@@ -28,7 +28,9 @@ export const incomingShares: IncomingShares = {
     clearSharedPayloads();
     const texts = payloads
       .filter(({ shareType }) => shareType === "text" || shareType === "url")
-      .map(({ value }) => value);
-    return texts.length > 0 ? texts.join("\n") : null;
+      .map(({ value }) => value)
+      .filter((value) => value.trim() !== "");
+    // An iOS share can carry one address twice, as text and as a URL.
+    return [...new Set(texts)].join("\n") || null;
   },
 };

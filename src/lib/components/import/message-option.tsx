@@ -1,0 +1,111 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/src/lib/components/app-text";
+import { Card } from "@/src/lib/components/card";
+import { IconButton } from "@/src/lib/components/icon-button";
+import { LengthLabel } from "@/src/lib/components/import/preview-card";
+import { TextField } from "@/src/lib/components/text-field";
+import { Suggestion } from "@/src/lib/components/translate/suggestion";
+import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
+import { findWebAddress } from "@/src/lib/text/import-link";
+import { SPACING } from "@/src/lib/theme";
+
+/** With MessageLength, the only component that renders on every keystroke. */
+function MessageInput(): ReactElement {
+  const { t } = useTranslation();
+  const { editMessage } = useStoreActions("importer");
+  const message = useStoreState("importer", (state) => state.message);
+  return (
+    <TextField
+      multiline
+      label={t("import.message.input")}
+      placeholder={t("import.message.placeholder")}
+      size="subtitle"
+      value={message}
+      onChangeText={editMessage}
+      style={styles.input}
+    />
+  );
+}
+
+function MessageLength(): ReactElement {
+  const message = useStoreState("importer", (state) => state.message);
+  return <LengthLabel text={message} />;
+}
+
+/** News apps share a headline together with its address. */
+function AddressSuggestion(): ReactElement | null {
+  const { t } = useTranslation();
+  const { editAddress } = useStoreActions("importer");
+  const address = useStoreState("importer", (state) =>
+    findWebAddress(state.message),
+  );
+  if (!address) return null;
+  return (
+    <Suggestion
+      icon="link"
+      title={t("import.message.useAddress")}
+      onPress={() => editAddress(address)}
+    >
+      <AppText language="en" size="caption" color="textMuted" numberOfLines={1}>
+        {address}
+      </AppText>
+    </Suggestion>
+  );
+}
+
+export function MessageOption(): ReactElement {
+  const { t } = useTranslation();
+  const { editMessage, pasteText } = useStoreActions("importer");
+  const isEmpty = useStoreState("importer", (state) => state.message === "");
+  return (
+    <>
+      <Card>
+        <MessageInput />
+        <View style={styles.toolbar}>
+          <View style={styles.buttons}>
+            <IconButton
+              icon="paste"
+              label={t("common.paste")}
+              onPress={() => void pasteText()}
+            />
+            <IconButton
+              icon="close"
+              label={t("import.message.clear")}
+              disabled={isEmpty}
+              onPress={() => editMessage("")}
+            />
+          </View>
+          <View style={styles.length}>
+            <MessageLength />
+          </View>
+        </View>
+      </Card>
+      <AddressSuggestion />
+      {isEmpty && (
+        <AppText size="caption" color="textMuted" align="center">
+          {t("import.message.hint")}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 160,
+    maxHeight: 320,
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.md,
+  },
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    padding: SPACING.xs,
+  },
+  buttons: { flexDirection: "row" },
+  length: { flexShrink: 1, paddingHorizontal: SPACING.md },
+});
