@@ -1,5 +1,28 @@
-import type { ReactElement } from "react";
+import { usePathname } from "expo-router";
+import { type ReactElement, useEffect } from "react";
 
-export function VoiceOverlays(): ReactElement | null {
-  return null;
+import { ListeningSheet } from "@/src/lib/components/voice/listening-sheet";
+import { MissingVoiceDialog } from "@/src/lib/components/voice/missing-voice-dialog";
+import { useStoreActions } from "@/src/lib/hooks/use-stores";
+
+/** Mounted once, at the root. It also stops speech and releases the microphone when the user leaves a screen. */
+export function VoiceOverlays(): ReactElement {
+  const pathname = usePathname();
+  const { stopSpeech } = useStoreActions("speech");
+  const { cancelListening } = useStoreActions("listening");
+
+  useEffect(
+    () => () => {
+      stopSpeech();
+      cancelListening();
+    },
+    [pathname, stopSpeech, cancelListening],
+  );
+
+  return (
+    <>
+      <ListeningSheet />
+      <MissingVoiceDialog />
+    </>
+  );
 }

@@ -1,33 +1,16 @@
-import * as Speech from "expo-speech";
-
+import { audioPlayer } from "@/src/lib/services/adapters/audio-player";
+import { recorder } from "@/src/lib/services/adapters/audio-recorder";
+import { createRecognizer } from "@/src/lib/services/adapters/speech-recognizer";
+import { synthesizer } from "@/src/lib/services/adapters/speech-synthesizer";
+import { systemSettings } from "@/src/lib/services/adapters/system-settings";
 import type { VoiceServices } from "@/src/lib/services/voice-services";
-import type { Language } from "@/src/lib/text/language";
-
-async function findVoice(
-  language: Language,
-): Promise<Speech.Voice | undefined> {
-  const voices = await Speech.getAvailableVoicesAsync();
-  return voices.find((voice) => voice.language.split(/[-_]/)[0] === language);
-}
 
 export function createVoiceServices(): VoiceServices {
   return {
-    synthesizer: {
-      hasVoice: async (language) => (await findVoice(language)) !== undefined,
-      async speak({ text, language, rate }) {
-        const voice = await findVoice(language);
-        await new Promise<void>((resolve, reject) => {
-          Speech.speak(text, {
-            language,
-            rate,
-            voice: voice?.identifier,
-            onDone: resolve,
-            onStopped: resolve,
-            onError: reject,
-          });
-        });
-      },
-      stop: () => Speech.stop(),
-    },
+    synthesizer,
+    audioPlayer,
+    recognizer: createRecognizer(),
+    recorder,
+    systemSettings,
   };
 }
