@@ -72,6 +72,7 @@ function listEntries(
             headword,
             entry,
             senseIndex,
+            isRestricted: sense.includes("("),
             cost: entry.cost + 2 * senseIndex + index,
           })),
         ),
@@ -85,7 +86,10 @@ function listEntries(
     ({ headword, entry }) => `${headword}\t${entry.part_of_speech}`,
   );
   const listEquivalents = (identity: string, listed: string[]): string[] => {
-    const matches = reversed.get(identity) ?? [];
+    // A sense with a clarification, such as "(literary)", is no general equivalent.
+    const matches = (reversed.get(identity) ?? []).filter(
+      ({ isRestricted }) => !isRestricted || listed.length === 0,
+    );
     // Synonyms belong to a lemma's first sense.
     const synonyms = matches
       .filter(({ senseIndex }) => senseIndex === 0)

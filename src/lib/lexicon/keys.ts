@@ -1,8 +1,15 @@
 import { buildSearchKey } from "@/src/lib/text/normalization";
 
+const UNFOLDED_PERSIAN = /^[ابپتثجچحخدذرزژسشصضطظعغفقکگلمنوهی]*$/;
+
+/** Most words are their own key, and need no normalization either. */
+export function isPersianKey(text: string): boolean {
+  return UNFOLDED_PERSIAN.test(text);
+}
+
 /** Persian is written with ZWNJ, a space or neither, so the key has neither. */
 export function buildPersianKey(text: string): string {
-  return buildSearchKey(text).replaceAll(" ", "");
+  return isPersianKey(text) ? text : buildSearchKey(text).replaceAll(" ", "");
 }
 
 /** Hyphens count as spaces, and periods are dropped: "Mr.", "e-mail". */

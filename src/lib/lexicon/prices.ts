@@ -22,6 +22,9 @@ const CONJUNCTION = /^(?:و|and)$/;
 /** Between the words of one amount: spaces, or the hyphen of twenty-five. */
 const SEPARATOR = /^[ -]$/;
 const SPACE_GROUPED_INTEGER = /\b\d{1,3}(?: \d{3})* 000\b/g;
+/** In "2.500 million" the period does not group thousands. */
+const DECIMAL_BEFORE_SCALE =
+  /(?<![\d./])(\d+)[./](?=\d{3} ?(?:میلی|[mb]illion))/g;
 /** Persian writes these words without a space too: پنجاه‌هزارتومان. */
 const ATTACHED_WORD = /هزار|میلیون|میلیارد|توما?ن|ریال/g;
 
@@ -80,6 +83,7 @@ export function findPrices(text: string): Price[] {
 function splitIntoWords(key: string): string[] {
   const spaced = key
     .replace(SPACE_GROUPED_INTEGER, (digits) => digits.replaceAll(" ", ""))
+    .replace(DECIMAL_BEFORE_SCALE, "$1٫")
     .replace(/(\d)،(?=\d{3})/g, "$1,")
     .replace(/(^|[\s\d]|هزار|میلیون|میلیارد)(?=توما?ن|ریال)/g, "$1 ")
     .replace(ATTACHED_WORD, (word) => (UNIT.test(word) ? word : ` ${word} `))

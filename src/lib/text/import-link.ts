@@ -2,9 +2,9 @@ import { URL_PATTERN } from "@/src/lib/text/words";
 
 /** The route parameters with which a share or a link opens the Import screen. */
 export type ImportParams = {
-  /** Present when another app's share is waiting in `incomingShares`. */
-  share?: string;
-  /** The text of a link, encoded by `encodeLinkText`. */
+  /** Differs for each share and link, so that an open Import screen notices the next one. */
+  delivery?: string;
+  /** The text of a link, encoded by `encodeLinkText`. The text of a share waits in `incomingShares`. */
   link?: string;
 };
 
@@ -26,12 +26,13 @@ export function decodeLinkText(encodedText: string): string | null {
 }
 
 /** Maps the URL of a share, or `hamzaban://import?text=`, to the Import route. Returns any other `link` unchanged. */
-export function resolveImportLink(link: string): string {
+export function resolveImportLink(link: string, deliveryId: number): string {
   const [, routeName, query] =
     /^(?:[\w+.-]+:)?\/*([\w-]+)\/?(?:\?([^#]*))?(?:#|$)/.exec(link) ?? [];
-  if (routeName === "expo-sharing") return "/import?share=pending";
+  const route = `/import?delivery=${deliveryId}`;
+  if (routeName === "expo-sharing") return route;
   const text = routeName === "import" && new URLSearchParams(query).get("text");
-  return text ? `/import?link=${encodeLinkText(text)}` : link;
+  return text ? `${route}&link=${encodeLinkText(text)}` : link;
 }
 
 export function isWebAddress(text: string): boolean {

@@ -12,7 +12,7 @@ const WORD = /\p{L}[\p{L}\p{M}]*(?:(?:['’]|\u200C+|\u200D)[\p{L}\p{M}]+)*/u;
 const NUMBER = /\p{Nd}+(?:[.,:/٫٬]\p{Nd}+)*/u;
 const TOKEN = new RegExp(
   `${URL_PATTERN.source}|(${WORD.source})|(${NUMBER.source})`,
-  "gu",
+  "giu",
 );
 
 /**

@@ -11,7 +11,7 @@ import { segmentWords, type TextSegment } from "@/src/lib/text/words";
 
 const MAX_WORDS_IN_HEADWORD = 4;
 const LATER_ENTRY_COST = 0.8;
-const DERIVED_ENTRY_COST = 1.5;
+const DERIVED_ENTRY_COST = 2.1;
 const CASE_MISMATCH_COST = 2;
 const UNEXPECTED_CLASS_COST = 3;
 const OBJECT_PRONOUN = /^(?:it|me|you|him|her|us|them|this|that)$/i;

@@ -1,22 +1,19 @@
 import { memoize } from "@/src/lib/lexicon/collections";
 import type { GrammaticalFeature } from "@/src/lib/lexicon/grammar";
+import { type Ending, type Stem } from "@/src/lib/lexicon/persian/stems";
 import {
-  type Ending,
-  getEnding,
-  type Stem,
-} from "@/src/lib/lexicon/persian/stems";
-import {
-  type Slot,
-  SLOTS,
-  type Suffix,
-} from "@/src/lib/lexicon/persian/suffixes";
+  type BuildSuffixKey,
+  type IndexedSlot,
+  indexSlots,
+  type SuffixForm,
+} from "@/src/lib/lexicon/persian/suffix-index";
+import { SLOTS, type Suffix } from "@/src/lib/lexicon/persian/suffixes";
 import {
   findRowsPrefixing,
   sliceTable,
   type TableRow,
 } from "@/src/lib/lexicon/sorted-table";
 import { getTable, type TableName } from "@/src/lib/lexicon/word-pack";
-import { ZWNJ } from "@/src/lib/text/normalization";
 
 /** A word as a stem and suffixes. */
 export type Analysis = {
@@ -32,7 +29,7 @@ export type Analysis = {
 
 /** A way of writing Persian: its own script, or Finglish. */
 export type Notation = {
-  buildSuffixKey(spelling: string, romanization: string): string;
+  buildSuffixKey: BuildSuffixKey;
   /** The table that has a row for each stem, under the stem's key. */
   stemTable: TableName;
   readStem(row: TableRow): Stem;
@@ -42,33 +39,20 @@ export type Notation = {
 
 type StemMatch = { stem: Stem; keyLength: number };
 
-type SuffixForm = {
-  suffix: Suffix;
-  key: string;
-  spelling: string;
-  romanization: string;
-  /** Null for an empty suffix, which leaves the ending as it is. */
-  ending: Ending | null;
-  isSpoken: boolean;
-  features: GrammaticalFeature[];
-  cost: number;
+/** A stem and the suffixes that match a key up to offset. */
+type PartialMatch = {
+  stem: Stem;
+  forms: SuffixForm[];
+  ending: Ending;
+  offset: number;
 };
 
-/** A slot's forms after one ending, by the first letter of their keys. */
-type FormIndex = Record<string, SuffixForm[] | undefined>;
-
-type IndexedSlot = {
-  isRequired: boolean;
-  getForms(ending: Ending): FormIndex;
-  next: IndexedSlot | undefined;
-};
+type Search = { key: string; notation: Notation; analyses: Analysis[] };
 
 const BUCKET_KEY_LENGTH = 2;
-const SPOKEN_FORM_COST = 0.5;
 const CONSISTENT_REGISTER_COST = -1.2;
 /** A suffix's cost includes that of the word being inflected at all. */
 const LATER_SUFFIX_COST = -2;
-const ALTERNATIVE_FORM_COST = 0.2;
 
 /**
  * Returns a function from a word's key in the notation to all of its analyses,
@@ -78,61 +62,68 @@ export function createAnalyzer(
   notation: Notation,
 ): (key: string) => Analysis[] {
   const getFirstSlot = memoize((stemClass) =>
-    indexSlots(SLOTS[stemClass as Stem["stemClass"]], notation),
+    indexSlots(SLOTS[stemClass as Stem["stemClass"]], notation.buildSuffixKey),
   );
 
   const findStems = createStemFinder(notation);
 
   return (key) => {
-    const analyses: Analysis[] = [];
-
-    const fillSlots = (
-      stem: Stem,
-      slot: IndexedSlot | undefined,
-      forms: SuffixForm[],
-      ending: Ending,
-      offset: number,
-    ): void => {
-      if (!slot) {
-        const isComplete = ending !== "elided" && ending !== "bound";
-        if (offset === key.length && isComplete)
-          analyses.push(buildAnalysis(stem, forms));
-        return;
-      }
-      if (!slot.isRequired) fillSlots(stem, slot.next, forms, ending, offset);
-
-      const index = slot.getForms(ending);
-      const tryForms = (candidates: SuffixForm[], start: number): void => {
-        for (const form of candidates) {
-          if (
-            !key.startsWith(form.key, start) ||
-            !canTakeSuffix(stem, form.suffix)
-          )
-            continue;
-          const next = form.suffix.isFinal ? undefined : slot.next;
-          fillSlots(
-            stem,
-            next,
-            [...forms, form],
-            form.ending ?? ending,
-            start + form.key.length,
-          );
-        }
-      };
-      const empty = index[""];
-      const adjacent = offset < key.length && index[key.charAt(offset)];
-      const overlapping =
-        notation.mergesDoubleLetters && index[key.charAt(offset - 1)];
-      if (empty) tryForms(empty, offset);
-      if (adjacent) tryForms(adjacent, offset);
-      if (overlapping) tryForms(overlapping, offset - 1);
-    };
-
+    const search: Search = { key, notation, analyses: [] };
     for (const { stem, keyLength } of findStems(key)) {
-      fillSlots(stem, getFirstSlot(stem.stemClass), [], stem.ending, keyLength);
+      const match = { stem, forms: [], ending: stem.ending, offset: keyLength };
+      fillSlots(search, match, getFirstSlot(stem.stemClass));
     }
-    return analyses;
+    return search.analyses;
   };
+}
+
+/** Adds to search.analyses each way in which slot and later ones complete match. */
+function fillSlots(
+  search: Search,
+  match: PartialMatch,
+  slot: IndexedSlot | undefined,
+): void {
+  const { key, notation, analyses } = search;
+  const { ending, offset } = match;
+  if (!slot) {
+    const isComplete = ending !== "elided" && ending !== "bound";
+    if (offset === key.length && isComplete)
+      analyses.push(buildAnalysis(match.stem, match.forms));
+    return;
+  }
+  if (!slot.isRequired) fillSlots(search, match, slot.next);
+
+  const index = slot.getForms(ending);
+  const empty = index[""];
+  const adjacent = offset < key.length && index[key.charAt(offset)];
+  const overlapping =
+    notation.mergesDoubleLetters && index[key.charAt(offset - 1)];
+  if (empty) tryForms(search, match, slot, empty, offset);
+  if (adjacent) tryForms(search, match, slot, adjacent, offset);
+  if (overlapping) tryForms(search, match, slot, overlapping, offset - 1);
+}
+
+function tryForms(
+  search: Search,
+  { stem, forms, ending }: PartialMatch,
+  slot: IndexedSlot,
+  candidates: SuffixForm[],
+  start: number,
+): void {
+  for (const form of candidates) {
+    if (
+      !search.key.startsWith(form.key, start) ||
+      !canTakeSuffix(stem, form.suffix)
+    )
+      continue;
+    const match = {
+      stem,
+      forms: [...forms, form],
+      ending: form.ending ?? ending,
+      offset: start + form.key.length,
+    };
+    fillSlots(search, match, form.suffix.isFinal ? undefined : slot.next);
+  }
 }
 
 /** Returns a function from a key to the stems whose keys are its prefixes. */
@@ -157,53 +148,6 @@ function createStemFinder(notation: Notation): (key: string) => StemMatch[] {
       findRowsPrefixing(table, key, BUCKET_KEY_LENGTH + 1).map(readMatch),
     );
   };
-}
-
-function indexSlots(
-  [slot, ...laterSlots]: Slot[],
-  notation: Notation,
-): IndexedSlot | undefined {
-  if (!slot) return undefined;
-  return {
-    isRequired: slot.isRequired ?? false,
-    getForms: memoize((ending) => {
-      const index: FormIndex = {};
-      for (const form of listSuffixForms(slot, ending as Ending, notation)) {
-        (index[form.key.charAt(0)] ??= []).push(form);
-      }
-      return index;
-    }),
-    next: indexSlots(laterSlots, notation),
-  };
-}
-
-function listSuffixForms(
-  slot: Slot,
-  ending: Ending,
-  notation: Notation,
-): SuffixForm[] {
-  return slot.suffixes.flatMap((suffix) =>
-    (suffix.forms[ending]?.split(" ") ?? []).map((form, index) => {
-      const isSpoken = form.endsWith("*");
-      const [spelling = "", romanization = ""] = form
-        .replace("*", "")
-        .replace("_", ZWNJ)
-        .split(":");
-      return {
-        suffix,
-        key: notation.buildSuffixKey(spelling, romanization),
-        spelling,
-        romanization,
-        ending: spelling === "" ? null : getEnding(spelling, romanization),
-        isSpoken,
-        features: isSpoken ? [...suffix.features, "spoken"] : suffix.features,
-        cost:
-          suffix.cost +
-          index * ALTERNATIVE_FORM_COST +
-          (isSpoken ? SPOKEN_FORM_COST : 0),
-      };
-    }),
-  );
 }
 
 function canTakeSuffix(stem: Stem, suffix: Suffix): boolean {

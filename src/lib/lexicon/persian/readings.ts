@@ -1,13 +1,11 @@
-import { parseList } from "@/src/lib/lexicon/cells";
 import { findPerson, findTense } from "@/src/lib/lexicon/grammar";
+import { findCuedRomanization } from "@/src/lib/lexicon/persian/homographs";
 import type { Analysis } from "@/src/lib/lexicon/persian/morphology";
 import type { Clause, Token } from "@/src/lib/lexicon/persian/sentence";
 import {
   findVerbGroups,
   type VerbGroup,
 } from "@/src/lib/lexicon/persian/verb-groups";
-import { findRows } from "@/src/lib/lexicon/sorted-table";
-import { getTable } from "@/src/lib/lexicon/word-pack";
 
 /** A token with the analysis that fits its neighbours. */
 export type Reading = {
@@ -17,8 +15,6 @@ export type Reading = {
   verbGroup: VerbGroup | undefined;
 };
 
-/** How many tokens away a cue word of a homograph may stand. */
-const CUE_DISTANCE = 4;
 const CUE_COST = -10;
 const COMPOUND_READING_COST = -20;
 const UNROMANIZED_COST = 6;
@@ -39,13 +35,13 @@ export function selectReadings(clause: Clause): Reading[] {
     let analysis =
       verbGroup?.verbIndex === index ? verbGroup.verb : token.analyses[0];
     if (verbGroup?.verbIndex !== index && token.analyses.length > 1) {
-      const cuedStems = findCuedRomanizations(clause, index);
+      const cuedRomanization = findCuedRomanization(clause, index);
       const costs = token.analyses.map(
         (candidate) =>
           candidate.cost +
           getSyntaxCost(candidate, clause, index, readings.at(-1)?.analysis) +
           getStyleCost(candidate, clause.length > 1, isSpoken) +
-          (cuedStems.includes(candidate.stem.romanization) ? CUE_COST : 0) +
+          (candidate.stem.romanization === cuedRomanization ? CUE_COST : 0) +
           (isPartOfLemma(candidate, verbGroup) ? COMPOUND_READING_COST : 0),
       );
       analysis = token.analyses[costs.indexOf(Math.min(...costs))];
@@ -131,33 +127,4 @@ function getSyntaxCost(
     default:
       return 0;
   }
-}
-
-/** Returns the readings of a homograph that its neighbours call for. */
-function findCuedRomanizations(clause: Clause, index: number): string[] {
-  const key = clause[index]?.key ?? "";
-  const rows = findRows(getTable("persian-homographs"), key);
-  if (rows.length === 0) return [];
-  const nearby = clause.slice(
-    Math.max(0, index - CUE_DISTANCE),
-    index + CUE_DISTANCE + 1,
-  );
-  const hasCue = (
-    cell: string | undefined,
-    tokens: (Token | undefined)[],
-  ): boolean =>
-    parseList(cell ?? "").some((cue) =>
-      tokens.some(
-        (token) =>
-          token?.key === cue || token?.analyses[0]?.stem.spelling === cue,
-      ),
-    );
-  return rows
-    .filter(
-      ({ cells: [, , before, after, near] }) =>
-        hasCue(before, [clause[index - 1]]) ||
-        hasCue(after, [clause[index + 1]]) ||
-        hasCue(near, nearby),
-    )
-    .map(({ cells }) => cells[1] ?? "");
 }

@@ -1,5 +1,5 @@
 import { memoize } from "@/src/lib/lexicon/collections";
-import { buildPersianKey } from "@/src/lib/lexicon/keys";
+import { buildPersianKey, isPersianKey } from "@/src/lib/lexicon/keys";
 import type { Analysis } from "@/src/lib/lexicon/persian/morphology";
 import {
   analyzePersianWord,
@@ -35,6 +35,9 @@ const PROCLITIC =
   /^(?:و|در|از|با|به|هر|این|همین|آن|اون|یه|یک|چه|هیچ|بی|غیر)(?=..{2})/;
 const ATTACHED_VERB =
   /(?<=.{3})(?:ن?می\u200C?|[بن])?(?:کرد|کن|شد|بود|دار)\S{0,3}$/;
+/** Above this cost, the reading of a word as two words competes. */
+const DOUBTFUL_COST = 8;
+const SPLIT_COST = 8;
 /** A rare word is likelier to be part of a name than half of two words. */
 const MAX_SOLID_STEM_COST = 4.2;
 const MAX_JOINED_STEM_COST = 8;
@@ -45,7 +48,7 @@ const DETACHED_SUFFIX =
 export function splitIntoClauses(text: string): Clause[] {
   const analyze = memoize(analyzePersianWord);
   const describeWord = memoize((word) => {
-    const normalized = normalizeText(word);
+    const normalized = isPersianKey(word) ? word : normalizeText(word);
     return { text: normalized, key: buildPersianKey(normalized) };
   });
 
@@ -65,16 +68,26 @@ export function splitIntoClauses(text: string): Clause[] {
   return groupSegments(segmentWords(text), SPACES).map((segments) => {
     const words = segments.flatMap((segment) => {
       const token = createToken(segment);
-      return token.isNumber || token.analyses.length > 0
-        ? token
-        : (splitUnknownWord(segment, createToken) ?? token);
+      if (token.isNumber || getBestCost(token) <= DOUBTFUL_COST) return token;
+      const halves = splitWord(segment, createToken);
+      const splitCost = halves?.reduce(
+        (sum, half) => sum + getBestCost(half),
+        SPLIT_COST,
+      );
+      return halves && splitCost !== undefined && splitCost < getBestCost(token)
+        ? halves
+        : token;
     });
     return joinWords(words, analyze);
   });
 }
 
+function getBestCost(token: Token): number {
+  return token.analyses[0]?.cost ?? Infinity;
+}
+
 /** Finds the two words of a word that lacks its space: دراین, صحبت‌کردند. */
-function splitUnknownWord(
+function splitWord(
   segment: TextSegment,
   createToken: (segment: TextSegment) => Token,
 ): Token[] | undefined {
