@@ -58,9 +58,11 @@ func (e writtenPersianEngine) TranslateSentences(ctx context.Context, direction 
 	return translations, nil
 }
 
-// canCarryCue is false where the marks of a cue could not be told from the sentence's own.
+// canCarryCue is false for a label of one or two words, which a cue would turn into a sentence, and where the marks of
+// a cue could not be told from the sentence's own.
 func canCarryCue(sentence string) bool {
-	return !strings.ContainsAny(sentence, quotationMarks+"*")
+	isLabel := strings.Count(sentence, " ") < 2 && trimFinalMarks(sentence) == sentence
+	return !isLabel && !strings.ContainsAny(sentence, quotationMarks+"*")
 }
 
 func addRegisterCues(sentence string) []string {

@@ -20,6 +20,7 @@ func TestWrittenPersianEngine(t *testing.T) {
 			map[string]string{"Go home.”": "برگرد.»", "** Go home.": "** به خانه بروید.", "* “Go home.”": "* «به خانه بروید.»"}, "به خانه بروید."},
 		{"uses one cue for a long sentence", enfa, longSentence, map[string]string{longSentence + "”": "دور بروید.»"}, "دور بروید."},
 		{"adds no cue to a sentence with quotation marks", enfa, `Say "hi".`, map[string]string{`Say "hi".`: "بگو «سلام»."}, "بگو «سلام»."},
+		{"adds no cue to a label", enfa, "Right", map[string]string{"Right": "راست"}, "راست"},
 		{"adds no cue to Persian", faen, "برو.", map[string]string{"برو.": "Go."}, "Go."},
 	}
 	for _, test := range tests {

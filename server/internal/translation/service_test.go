@@ -67,6 +67,7 @@ func TestTranslateRewritesTheSourceForTheEngine(t *testing.T) {
 		{"English letters repeated for emphasis", enfa, "goooood", "good"},
 		{"Persian letters repeated for emphasis", faen, "سلاااام", "سلام"},
 		{"a time in words", faen, "ساعت هشت و نیم", "ساعت 8:30"},
+		{"an hour without o'clock", enfa, "See you at 8!", "See you at 8 o'clock!"},
 		{"a phone number", enfa, "Call 0912 345 6789", "Call ZX1"},
 	}
 	for _, test := range tests {

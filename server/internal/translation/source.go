@@ -19,6 +19,8 @@ var (
 	englishRewriter = strings.NewReplacer("Mr. ", "Mr ", "Mrs. ", "Mrs ", "Ms. ", "Ms ", "Dr. ", "Dr ", "St. ", "St ", "Prof. ", "Professor ", "’", "'")
 
 	elongationPattern = regexp.MustCompile(`a{3,}|e{3,}|h{3,}|i{3,}|l{3,}|m{3,}|o{3,}|s{3,}|u{3,}|y{3,}|z{3,}`)
+	// bareHourPattern matches the end of "see you at 8", which the models read as an age.
+	bareHourPattern = regexp.MustCompile(`( at (?:[1-9]|1[0-2]))([.!?]*)$`)
 	// totalPattern matches a seller's "میشه 250 هزار تومن", which the models read as "could be".
 	totalPattern       = regexp.MustCompile(`^(جمعاً? )?می[ \x{200C}]?شه (\d[^؟?]*)$`)
 	prohibitionPattern = regexp.MustCompile(`^no ((?:[a-z]+ing|food|drinks?|alcohol|dogs|pets|cameras|phones|shoes|bicycles|flash)` +
@@ -54,6 +56,9 @@ func prepareSource(direction Direction, sentence string) string {
 		return totalPattern.ReplaceAllString(shortenElongations(sentence), "${1}می\u200Cشود $2")
 	}
 	sentence = englishRewriter.Replace(shortenElongations(convertCapitals(sentence)))
+	if strings.Contains(sentence, " at ") {
+		sentence = bareHourPattern.ReplaceAllString(sentence, "$1 o'clock$2")
+	}
 	return moveAttribution(rewriteProhibition(sentence))
 }
 

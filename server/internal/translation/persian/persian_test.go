@@ -18,6 +18,7 @@ func TestStandardizeSpelling(t *testing.T) {
 		{"leaves the month of May apart", "ماه می امسال و 5 می به تهران", "ماه می امسال و 5 می به تهران"},
 		{"leaves spelled letters apart", "بی بی سی و سی آی ای", "بی بی سی و سی آی ای"},
 		{"does not join across punctuation", "کتاب، ها", "کتاب، ها"},
+		{"contracts the first person object", "من را ببین، دشمن را نه", "مرا ببین، دشمن را نه"},
 		{"restores tanwin and hamza once", "لطفا تایید کنید، لطفاً", "لطفاً تأیید کنید، لطفاً"},
 	}
 	for _, test := range tests {
@@ -32,6 +33,7 @@ func TestStandardizeSpelling(t *testing.T) {
 func TestLocalizePunctuation(t *testing.T) {
 	tests := []struct{ name, text, expected string }{
 		{"writes Persian marks", `گفت, "چرا?"; رفت`, "گفت، «چرا؟»؛ رفت"},
+		{"drops the English comma before and", "چای، نان، و پنیر", "چای، نان و پنیر"},
 		{"keeps the comma of a number", "250,000 تومان, نقد", "250,000 تومان، نقد"},
 		{"keeps an unpaired quotation mark", `صفحه 12" است`, `صفحه 12" است`},
 	}

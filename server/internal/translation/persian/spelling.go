@@ -32,6 +32,8 @@ var (
 	standardSpellings = indexStandardSpellings(`لطفاً واقعاً تقریباً کاملاً معمولاً اصلاً حتماً قبلاً بعداً فعلاً احتمالاً دقیقاً فوراً اخیراً
 		قطعاً مطمئناً نسبتاً مستقیماً ظاهراً صرفاً مثلاً مجدداً شخصاً رسماً عمدتاً اساساً عملاً موقتاً دائماً مخصوصاً خصوصاً شدیداً عمیقاً
 		تأیید تأخیر تأثیر تأکید تأسیس تأمین تأسف متأسفم متأسفانه متأهل مأمور مأموریت`)
+	// englishCommaRemover drops the commas that the models carry over from English: before "and", را and a final verb.
+	englishCommaRemover = strings.NewReplacer("، و ", " و ", "، را ", " را ", "، است.", " است.")
 	// miStems start the verbs that the models write with می attached.
 	miStems = []string{"کن", "کرد", "شود", "شد", "شو", "تون", "توان", "دون", "دانم", "دهد", "خوا", "خور", "گو", "گف", "گیر", "رو", "رف", "زن", "باش", "بین"}
 )
@@ -45,8 +47,9 @@ func indexStandardSpellings(list string) map[string]string {
 }
 
 // StandardizeSpelling restores ZWNJ, which the models cannot write, and the tanwin and hamza that they often omit.
+// It also contracts من را to مرا.
 func StandardizeSpelling(text string) string {
-	words := strings.Split(text, " ")
+	words := strings.Split(strings.ReplaceAll(" "+text, " من را ", " مرا ")[1:], " ")
 	var standard strings.Builder
 	standard.Grow(len(text) + len(ZWNJ)*len(words))
 	for index, word := range words {
@@ -114,7 +117,7 @@ func cutFirstLetters(word string) string {
 // LocalizePunctuation writes the Persian comma, semicolon, question mark and quotation marks.
 // A comma between two digits stays, and so do quotation marks that do not pair up.
 func LocalizePunctuation(text string) string {
-	text = strings.ReplaceAll(text, "، و ", " و ") // Persian has no comma before "and".
+	text = englishCommaRemover.Replace(text)
 	if !strings.ContainsAny(text, `,;?"“”`) {
 		return text
 	}

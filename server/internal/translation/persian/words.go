@@ -11,15 +11,13 @@ import (
 const ZWNJ = "\u200C"
 
 var (
-	// pastStems are those of the light verbs and of the commonest other verbs, and the stems of "to be" and "to have".
-	pastStems = wordset.New(`بود شد کرد داشت داد زد گرفت رفت آمد اومد گفت دید خورد خرید رسید آورد برد ماند موند گذاشت
-		خواست توانست تونست دانست افتاد نشست نوشت خواند شنید فرستاد کشید برگشت یافت ساخت گذشت هست نیست`)
-	presentStems = wordset.New(`دار کن باش`)
-	// otherVerbs are common forms that no stem above produces.
-	otherVerbs = wordset.New(`است شود بشه شه بده بدهید بدید بدین بیا بیایید بیاید بیام برو برم بریم بروید بزن بزنید بگو بگیر
-		بگیرید بخر بخور بخورید ببین بفرست بیار بیاورید کجاست چیست چیه کیه چنده چطوره خوبه`)
-	pastEndings    = []string{"", "م", "ی", "یم", "ید", "ین", "ند", "ن", "ه", "ه" + ZWNJ + "ام", "ه" + ZWNJ + "اند"}
-	presentEndings = []string{"", "م", "ی", "د", "ه", "یم", "ید", "ین", "ند", "ن"}
+	// listedVerbs holds the forms of the light verbs and the commonest other verbs that lack the prefix می.
+	listedVerbs = wordset.New(
+		conjugateStems(`بود شد کرد داشت داد زد گرفت رفت آمد اومد گفت دید خورد خرید رسید آورد برد ماند موند گذاشت خواست توانست
+			تونست دانست افتاد نشست نوشت خواند شنید فرستاد کشید برگشت یافت ساخت گذشت هست نیست`, "م ی یم ید ین ند ن ه ه\u200Cام ه\u200Cاند") +
+			conjugateStems(`دار کن باش`, `م ی د ه یم ید ین ند ن`) +
+			`است شود بشه شه بده بدهید بدید بدین بیا بیایید بیاید بیام برو برم بریم بروید بزن بزنید بگو بگیر بگیرید بخر بخور
+			بخورید ببین بفرست بیار بیاورید کجاست چیست چیه کیه چنده چطوره خوبه`)
 	// miNouns start like the prefix می and end like a verb.
 	miNouns = wordset.New(`میوه میدان میدون میان میهمان میهن میلیون میلیارد میزان میزبان میانه میلادی میلی میخانه میمون میانگین`)
 )
@@ -35,20 +33,19 @@ func IsLikelyVerb(word string) bool {
 	if strings.HasPrefix(positive, "می") {
 		return hasVerbEnding(word) && !miNouns[word]
 	}
-	return isListedVerb(word) || isListedVerb(positive)
+	return listedVerbs[word] || listedVerbs[positive]
 }
 
-func isListedVerb(word string) bool {
-	return otherVerbs[word] || hasStem(word, pastStems, pastEndings) || hasStem(word, presentStems, presentEndings)
-}
-
-func hasStem(word string, stems wordset.Set, endings []string) bool {
-	for _, ending := range endings {
-		if stem, ok := strings.CutSuffix(word, ending); ok && stems[stem] {
-			return true
+// conjugateStems lists each of stems alone and with each of endings. All three lists are separated by whitespace.
+func conjugateStems(stems, endings string) string {
+	var forms strings.Builder
+	for stem := range strings.FieldsSeq(stems) {
+		forms.WriteString(stem + " ")
+		for ending := range strings.FieldsSeq(endings) {
+			forms.WriteString(stem + ending + " ")
 		}
 	}
-	return false
+	return forms.String()
 }
 
 // hasVerbEnding reports whether word ends with a letter that a written or spoken verb can end with.

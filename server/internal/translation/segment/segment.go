@@ -23,7 +23,7 @@ var listMarkerPattern = regexp.MustCompile(`^(?:[-*•·–—>#]+ |[•·]|\(?(
 
 var (
 	// titles precede a name or a number, so their period never ends a sentence.
-	titles = wordset.New(`Mr Mrs Ms Dr Prof St Mt Ft Sen Rep Gov Gen Col Lt Sgt Capt Rev Pres Hon vs v e.g i.e cf approx Approx`)
+	titles = wordset.New(`Mr Mrs Ms Dr Prof St Mt Ft Sen Rep Gov Gen Col Lt Sgt Capt Det Insp Rev Pres Hon vs v e.g i.e cf approx Approx`)
 	// abbreviations end a sentence only before a word that usually starts one.
 	abbreviations = wordset.New(`etc Jr Sr Inc Ltd Co Corp Bros Ave Blvd Rd Sq Apt apt Dept dept Tel tel ext Fig fig Vol vol
 		pp Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Nov Dec Mon Tue Tues Wed Thu Thur Thurs Fri min max hr hrs oz lb lbs ft`)
