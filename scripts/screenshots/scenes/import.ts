@@ -16,7 +16,7 @@ const LONG_ENGLISH_TEXT = `${ENGLISH_PARAGRAPHS}\n\n`.repeat(50);
 const PAGE = { title: "یک روز در اصفهان", text: PERSIAN_PARAGRAPHS };
 
 function getLinkPath(text: string): string {
-  return resolveImportLink(`/import?text=${encodeURIComponent(text)}`);
+  return resolveImportLink(`/import?text=${encodeURIComponent(text)}`, 1);
 }
 
 async function chooseFile(

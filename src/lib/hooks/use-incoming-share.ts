@@ -1,25 +1,22 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useEffect } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useRef } from "react";
 
 import { useServices } from "@/src/lib/hooks/use-services";
 import { useStoreActions } from "@/src/lib/hooks/use-stores";
 import { decodeLinkText, type ImportParams } from "@/src/lib/text/import-link";
 
-/** Prefills Import from the share or the link that its route parameters name. */
+/** Prefills Import, once, from the share or the link that its route parameters name. */
 export function useIncomingShare(): void {
-  const { share, link } = useLocalSearchParams<ImportParams>();
-  const navigation = useNavigation<{
-    setParams: (params: ImportParams) => void;
-  }>();
+  const { delivery, link } = useLocalSearchParams<ImportParams>();
   const { incomingShares } = useServices();
   const { receiveSharedText } = useStoreActions("importer");
+  const lastDelivery = useRef<string>(undefined);
 
   useEffect(() => {
-    if (!share && !link) return;
+    if (!delivery || delivery === lastDelivery.current) return;
+    lastDelivery.current = delivery;
     receiveSharedText(
-      link ? decodeLinkText(String(link)) : incomingShares.takeSharedText(),
+      link ? decodeLinkText(link) : incomingShares.takeSharedText(),
     );
-    // Without its parameters, the route cannot deliver this text again, and the next share changes it.
-    navigation.setParams({ share: undefined, link: undefined });
-  }, [share, link, navigation, incomingShares, receiveSharedText]);
+  }, [delivery, link, incomingShares, receiveSharedText]);
 }
