@@ -57,9 +57,13 @@ export class Database {
     return new Database(storage, getFormatVersion(migrations));
   }
 
-  async getKeys(prefix: string): Promise<string[]> {
-    const keys = await this.storage.getKeys();
-    return keys.filter((key) => key.startsWith(prefix));
+  /** Never lists the keys of an uncommitted transaction. */
+  getKeys(prefix: string): Promise<string[]> {
+    return this.enqueue(async () => {
+      if (this.needsRollback) await this.recover();
+      const keys = await this.storage.getKeys();
+      return keys.filter((key) => key.startsWith(prefix));
+    });
   }
 
   async read<Value>(
