@@ -1,3 +1,5 @@
+import { Dimensions } from "react-native";
+
 import { browserFiles, browserShareSheet } from "@/dev/browser/browser-files";
 import {
   createFakeServices,
@@ -10,7 +12,7 @@ import type { Services } from "@/src/lib/services/services";
 
 declare global {
   /** Set by browser automation before the app starts. */
-  var automation: { apiUrl: string } | undefined;
+  var automation: { apiUrl: string; fontScale: number } | undefined;
   /** The stand-ins for the microphone, voices, picker and share sheet, for the console and for automation. */
   var fakes: FakeServices;
 }
@@ -24,6 +26,7 @@ export function createBrowserServices(defaultApiUrl: string): Services {
     "beforeend",
     `<style>${PREVIEW_STYLES}</style>`,
   );
+  Dimensions.get("window").fontScale = globalThis.automation?.fontScale ?? 1;
   const fakes = createFakeServices();
   globalThis.fakes = fakes;
   for (const eventName of ["online", "offline"]) {

@@ -33,7 +33,7 @@ const SCENES = [
   ...LEARNING_SCENES,
 ];
 
-const VARIANTS: Record<string, PageOptions & { fontScale?: number }> = {
+const VARIANTS: Record<string, PageOptions> = {
   light: {},
   dark: { colorScheme: "dark" },
   persian: { locale: "fa-IR" },
@@ -63,7 +63,7 @@ async function captureScene(
   scene: Scene,
   variantName: string,
 ): Promise<string[]> {
-  const { fontScale, ...pageOptions } = VARIANTS[variantName] ?? {};
+  const pageOptions = VARIANTS[variantName] ?? {};
   const page = await preview.createPage({
     ...pageOptions,
     deviceScaleFactor: 2,
@@ -75,7 +75,7 @@ async function captureScene(
   try {
     await page.goto(scene.path ?? "/");
     await page.getByRole("button").or(page.getByRole("tab")).first().waitFor();
-    if (fontScale) await scaleFonts(page, fontScale);
+    if (pageOptions.fontScale) await scaleFonts(page, pageOptions.fontScale);
     await scene.prepare?.(createSceneDriver(page, t));
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     problems.push(...(await findControlProblems(page)));

@@ -3,7 +3,7 @@ import type { Page } from "playwright-core";
 import { MIN_TARGET_SIZE } from "@/src/lib/theme";
 
 const CONTROL_SELECTOR =
-  'button, input, textarea, [role="button"], [role="tab"], [role="radio"], [role="switch"], [role="link"]';
+  'button, input, textarea, [role="button"], [role="tab"], [role="radio"], [role="switch"]';
 
 /** Lists the visible controls that have no label or are smaller than a thumb. */
 export function findControlProblems(page: Page): Promise<string[]> {

@@ -29,6 +29,8 @@ const CHROMIUM_ARGS = ["--disable-quic", "--disable-gpu"];
 export interface PageOptions extends BrowserContextOptions {
   /** Stored records by key, present before the app starts. */
   records?: Record<string, unknown>;
+  /** What the app reads as the phone's font size setting. */
+  fontScale?: number;
 }
 
 /** The app's browser build in Chromium, against the real server. */
@@ -110,7 +112,7 @@ export async function startPreview(
 
   return {
     apiUrl,
-    async createPage({ records = {}, ...contextOptions } = {}) {
+    async createPage({ records = {}, fontScale = 1, ...contextOptions } = {}) {
       const localStorage = Object.entries(records).map(([name, value]) => ({
         name,
         value: JSON.stringify(value),
@@ -127,7 +129,7 @@ export async function startPreview(
         ...contextOptions,
       });
       await context.addInitScript(
-        `globalThis.automation = ${JSON.stringify({ apiUrl })}`,
+        `globalThis.automation = ${JSON.stringify({ apiUrl, fontScale })}`,
       );
       // A development bundle opens sockets to Metro, which is not running.
       await context.routeWebSocket(/./, () => undefined);

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { WordSheet } from "@/src/lib/components/dictionary/word-sheet";
 import { AppProviders } from "@/src/lib/components/root/app-providers";
 import { VoiceOverlays } from "@/src/lib/components/voice/voice-overlays";
 
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppProviders>
       <Stack screenOptions={{ headerShown: false }} />
+      <WordSheet />
       <VoiceOverlays />
     </AppProviders>
   );

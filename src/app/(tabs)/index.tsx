@@ -9,7 +9,8 @@ import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { DirectionBar } from "@/src/lib/components/translate/direction-bar";
 import { Output } from "@/src/lib/components/translate/output";
 import { SourceCard } from "@/src/lib/components/translate/source-card";
-import { SwapPrompt } from "@/src/lib/components/translate/swap-prompt";
+import { InputSuggestions } from "@/src/lib/components/translate/input-suggestions";
+import { FeaturedTopics } from "@/src/lib/components/phrasebook/topic-grid";
 import { TranslateActions } from "@/src/lib/components/translate/translate-actions";
 import { useStoreActions } from "@/src/lib/hooks/use-stores";
 
@@ -36,7 +37,8 @@ export default function TranslateScreen(): ReactElement {
         <OfflineBanner message={t("offline.banner")} />
         <DirectionBar />
         <SourceCard inputRef={inputRef} />
-        <SwapPrompt />
+        <InputSuggestions />
+        <FeaturedTopics />
         <Output
           onReply={() => {
             startReply();

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ReviewButton } from "@/src/lib/components/review/review-button";
 import { ClearHistoryButton } from "@/src/lib/components/saved/clear-history-button";
 import { EntryList } from "@/src/lib/components/saved/entry-list";
 import { SavedFilters } from "@/src/lib/components/saved/saved-filters";
@@ -27,7 +28,12 @@ export default function SavedScreen(): ReactElement {
     <Screen
       isTab
       title={t("tabs.saved")}
-      actions={filter.segment === "history" && <ClearHistoryButton />}
+      actions={
+        <>
+          {hasEntries && <ReviewButton />}
+          {filter.segment === "history" && <ClearHistoryButton />}
+        </>
+      }
       footer={
         hasEntries && (
           <SearchField

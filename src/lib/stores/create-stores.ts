@@ -12,6 +12,18 @@ import {
   createImportStores,
   type ImportStores,
 } from "@/src/lib/stores/import-stores";
+import {
+  createDictionaryStore,
+  type DictionaryStore,
+} from "@/src/lib/stores/dictionary-store";
+import {
+  createFinglishStore,
+  type FinglishStore,
+} from "@/src/lib/stores/finglish-store";
+import {
+  createWordSheetStore,
+  type WordSheetStore,
+} from "@/src/lib/stores/word-sheet-store";
 import { createSavedStore } from "@/src/lib/stores/saved-store";
 import { createSettingsStore } from "@/src/lib/stores/settings-store";
 import type { StoreContext } from "@/src/lib/stores/store-context";
@@ -31,6 +43,9 @@ export interface Stores
     VoiceStores,
     ImportStores {
   translator: TranslatorStore;
+  finglish: FinglishStore;
+  dictionary: DictionaryStore;
+  wordSheet: WordSheetStore;
   backup: BackupStore;
   localData: StoreApi<{ deleteAllData: () => Promise<void> }>;
 }
@@ -68,9 +83,12 @@ export async function createStores(
   );
   const network = createStore(() => ({ isOnline: true }));
 
+  const cleanups: Unsubscribe[] = [];
+  signal?.addEventListener("abort", () => cleanups.forEach((run) => run()));
+
   function addCleanup(cleanup: Unsubscribe): void {
     if (signal?.aborted) cleanup();
-    else signal?.addEventListener("abort", cleanup);
+    else cleanups.push(cleanup);
   }
 
   async function deleteAllData(): Promise<void> {
@@ -105,6 +123,9 @@ export async function createStores(
     ...createImportStores(context, translator),
     saved,
     translator,
+    finglish: createFinglishStore(context, translator),
+    dictionary: createDictionaryStore(context),
+    wordSheet: createWordSheetStore(),
     backup: createBackupStore(context),
     localData: createStore(() => ({ deleteAllData })),
   };

@@ -29,6 +29,8 @@ export interface TranslatorInput {
 
 interface TranslatorState extends TranslatorInput {
   output: TranslatorOutput;
+  /** Reads the text without subscribing to every keystroke. */
+  getText: () => string;
   editText: (text: string) => void;
   /** Replaces the text and the direction, without translating. */
   fillInput: (input: TranslatorInput) => void;
@@ -73,6 +75,7 @@ export function createTranslatorStore(context: StoreContext): TranslatorStore {
       sourceLang: getDefaultSourceLanguage(settings.getState().settings),
       origin: "typed",
       output: NO_OUTPUT,
+      getText: () => get().text,
       editText: (text) =>
         changeInput({ text, origin: text === "" ? "typed" : get().origin }),
       fillInput: changeInput,

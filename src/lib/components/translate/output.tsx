@@ -7,6 +7,7 @@ import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
 import { Skeleton } from "@/src/lib/components/skeleton";
+import { WordPackDetails } from "@/src/lib/components/translate/word-pack-details";
 import { ResultCard } from "@/src/lib/components/translation/result-card";
 import { useStoreState } from "@/src/lib/hooks/use-stores";
 import { useTextActions } from "@/src/lib/hooks/use-text-actions";
@@ -19,6 +20,7 @@ interface OutputProps {
 
 function Result({
   result,
+  wordPackMatch,
   onReply,
 }: OutputProps & Extract<TranslatorOutput, { status: "done" }>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,14 @@ function Result({
 
   return (
     <>
-      <ResultCard result={result} />
+      <ResultCard result={result}>
+        {wordPackMatch && (
+          <WordPackDetails
+            match={wordPackMatch}
+            sourceLang={result.sourceLang}
+          />
+        )}
+      </ResultCard>
       <AppText size="caption" color="textMuted" align="center">
         {t("translate.tapHint")}
       </AppText>

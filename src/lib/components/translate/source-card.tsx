@@ -80,7 +80,7 @@ export function SourceCard({ inputRef }: SourceCardProps): ReactElement {
 const styles = StyleSheet.create({
   input: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
   tallInput: { minHeight: 132, maxHeight: 220 },
-  shortInput: { minHeight: 64, maxHeight: 132 },
+  shortInput: { minHeight: 64, maxHeight: 120 },
   toolbar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
   counter: { flex: 1, alignItems: "flex-end", paddingHorizontal: SPACING.md },
 });

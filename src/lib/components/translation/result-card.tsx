@@ -40,6 +40,7 @@ export function ResultCard({
     >
       {children}
       <TranslationAnnotations
+        persianText={sourceLang === "fa" ? sourceText : targetText}
         notes={result.notes}
         unverifiedNumbers={result.unverifiedNumbers}
       />

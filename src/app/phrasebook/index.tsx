@@ -1,0 +1,1 @@
+export { PhrasebookScreen as default } from "@/src/lib/components/phrasebook/phrasebook-screen";
