@@ -73,3 +73,9 @@ export function getSavedRowTexts(): string[] {
     .queryAllByLabelText(/\n/, { normalizer: (label) => label })
     .map((row) => String(row.props.accessibilityLabel).split("\n")[0] ?? "");
 }
+
+export async function lookUpWord(word: string): Promise<void> {
+  await typeText("Search the dictionary", word);
+  fireEvent(screen.getByLabelText("Search the dictionary"), "submitEditing");
+  await advanceTime();
+}

@@ -6,6 +6,11 @@ jest.mock("react-native-keyboard-controller", (): unknown =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
 
+// The test renderer has no native views, and the bottom sheet warns when its scroll view has no handle.
+jest.mock("@gorhom/bottom-sheet/lib/commonjs/utilities/findNodeHandle", () => ({
+  findNodeHandle: () => 1,
+}));
+
 // expo-router's testing library installs this mock, which lacks what the real bottom sheet needs.
 jest.mock("react-native-reanimated/mock", () => {
   const { useState } = jest.requireActual<typeof import("react")>("react");
