@@ -37,6 +37,19 @@ export function listPersianEntries(
     ...persianRows.map((row) => row.example),
     ...phraseRows.flatMap((row) => [row.written, row.spoken]),
   ]);
+  // مرد and مردم are no evidence of the verb مردن.
+  const commonNonverbs = new Set(
+    persianRows
+      .filter(
+        (row) =>
+          row.part_of_speech !== "verb" &&
+          getBandCost(row.path) === BAND_COSTS[0],
+      )
+      .map((row) => buildPersianKey(row.lemma)),
+  );
+  const verbCounts = new Map(
+    [...wordCounts].filter(([key]) => !commonNonverbs.has(key)),
+  );
   const entries = [
     ...groupBy(persianRows, (row) => row.lemma).values(),
   ].flatMap((rows) =>
@@ -44,7 +57,10 @@ export function listPersianEntries(
       ...row,
       cost:
         getBandCost(row.path) -
-        getUsageBonus(row, wordCounts) +
+        getUsageBonus(
+          row,
+          row.part_of_speech === "verb" ? verbCounts : wordCounts,
+        ) +
         index * LATER_ROW_COST +
         (row.romanization === rows[0]?.romanization ? 0 : OTHER_READING_COST),
     })),

@@ -108,6 +108,8 @@ function listPastStems(infinitive: Base, hasPreverb: boolean): StemForm[] {
 
 function listPresentStems(base: Base, hasPreverb: boolean): StemForm[] {
   const inflect = createInflector(base, "present", hasPreverb);
+  // The bare stem of درآمدن is rare, and with a suffix it looks like در این.
+  const isBareUsual = hasPreverb && !base.spelling.endsWith("آ");
   const canStandBare =
     hasPreverb || base.spelling.length > (base.isSpoken ? 2 : 1);
   return [
@@ -116,7 +118,7 @@ function listPresentStems(base: Base, hasPreverb: boolean): StemForm[] {
     ...inflect("be", ["subjunctive"], hasPreverb ? 2 : 0),
     ...inflect("na", ["subjunctive", "negative"], NEGATIVE_COST + 0.5),
     ...(canStandBare
-      ? inflect("", ["subjunctive"], hasPreverb ? 0 : BARE_PRESENT_COST)
+      ? inflect("", ["subjunctive"], isBareUsual ? 0 : BARE_PRESENT_COST)
       : []),
   ];
 }

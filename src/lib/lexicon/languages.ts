@@ -12,7 +12,7 @@ import { normalizeText } from "@/src/lib/text/normalization";
 
 const OUTER_PUNCTUATION = /^[\s.,!?:;…"“”«»()،؛؟]+|[\s.,!?:;…"“”«»()،؛؟]+$/g;
 /** No lemma is longer, with all its affixes. */
-const MAX_WORD_LENGTH = 80;
+export const MAX_WORD_LENGTH = 80;
 
 /** Returns what text can mean as one word or lemma, likeliest first. */
 export function interpretWord(

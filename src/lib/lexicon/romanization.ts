@@ -16,9 +16,10 @@ export type RomanizedToken = {
 };
 
 const PERSIAN_LETTER = /[\u0621-\u06D3]/;
-const PERSIAN_PUNCTUATION = /[،؛؟«»٪]/g;
+const PERSIAN_PUNCTUATION = /[،٬؛؟«»٪]/g;
 const LATIN_PUNCTUATION: Record<string, string> = {
   "،": ",",
+  "٬": ",",
   "؛": ";",
   "؟": "?",
   "«": "“",

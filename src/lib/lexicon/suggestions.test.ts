@@ -23,6 +23,10 @@ describe("suggestHeadwords", () => {
     expect(suggestHeadwords("a", 3)).toHaveLength(3);
   });
 
+  it("suggests nothing for a text longer than any headword", () => {
+    expect(suggestHeadwords("a".repeat(5000))).toEqual([]);
+  });
+
   it.each(["", " ", "123", "\u0640"])("suggests nothing for %j", (prefix) => {
     expect(suggestHeadwords(prefix)).toEqual([]);
   });

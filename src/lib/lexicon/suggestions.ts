@@ -9,6 +9,7 @@ import {
   buildPersianKey,
   normalizeFinglish,
 } from "@/src/lib/lexicon/keys";
+import { MAX_WORD_LENGTH } from "@/src/lib/lexicon/languages";
 import {
   findPersianEntriesByPrefix,
   type PersianEntry,
@@ -40,7 +41,7 @@ const MAX_ROMANIZED_DISTANCE = 3;
  */
 export function suggestHeadwords(prefix: string, limit = 8): Suggestion[] {
   const language = detectLanguage(prefix);
-  if (!language) return [];
+  if (!language || prefix.length > MAX_WORD_LENGTH) return [];
   const text = normalizeText(prefix);
   const ranked =
     language === "fa"

@@ -14,6 +14,7 @@ describe("suggestPersianScript", () => {
     "hello",
     "to be a man",
     "Ali came",
+    "Jamie",
     "Reza is in Shiraz",
     "I'd like ghormeh sabzi",
     "Where is Naqsh-e Jahan?",

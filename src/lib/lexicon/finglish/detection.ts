@@ -14,6 +14,8 @@ import { segmentWords } from "@/src/lib/text/words";
 const SAMPLE_LENGTH = 200;
 /** A word with a costlier analysis is no evidence of Persian. */
 const MAX_PERSIAN_COST = 12;
+/** A longer word matches the lexicon by chance less often. */
+const CERTAIN_COST_PER_LETTER = 1.4;
 /** An English word with a costlier analysis is evidence of English. */
 const MAX_AMBIGUOUS_COST = 7;
 
@@ -21,7 +23,7 @@ const MAX_AMBIGUOUS_COST = 7;
 const ENGLISH_SPELLING = /c[aoulrk]|w|th|ph|x/i;
 const ENGLISH_CONTRACTION = /['’](?:s|t|m|d|re|ve|ll)$/i;
 
-type WordClass = "persian" | "english" | "ambiguous" | "unknown";
+type WordClass = "persian" | "doubtful" | "english" | "ambiguous" | "unknown";
 
 /**
  * Returns the text in Persian script if it is Finglish, and null if it is
@@ -45,9 +47,12 @@ export function classifyLatinText(
   const count = (wordClass: WordClass): number =>
     classes.filter((actual) => actual === wordClass).length;
 
-  if (count("persian") > count("english") + count("unknown") / 2)
+  // One rare or loosely spelled word is likelier a foreign name: Jamie, Sasha.
+  const persianCount = count("persian") + count("doubtful");
+  const hasEvidence = count("persian") > 0 || persianCount > 1;
+  if (hasEvidence && persianCount > count("english") + count("unknown") / 2)
     return "finglish";
-  return count("english") > count("persian") && classes.length > 1
+  return count("english") > persianCount && classes.length > 1
     ? "english"
     : "undecided";
 }
@@ -64,5 +69,9 @@ function classifyWord(word: string): WordClass {
   }
   // English text names Iranian people and places too.
   if (row || analysis?.stem.partOfSpeech === "name") return "ambiguous";
-  return cost <= MAX_PERSIAN_COST ? "persian" : "unknown";
+  if (cost > MAX_PERSIAN_COST) return "unknown";
+  const isCertain =
+    cost <= CERTAIN_COST_PER_LETTER * word.length &&
+    !ENGLISH_SPELLING.test(word);
+  return isCertain ? "persian" : "doubtful";
 }

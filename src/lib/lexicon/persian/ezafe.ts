@@ -26,10 +26,12 @@ const SIMPLE_PREPOSITIONS = createKeySet(
 const QUANTIFIERS_WITH_EZAFE = createKeySet(
   "همه تمام تموم کل اکثر اغلب بقیه خود",
 );
-/** Measures, titles and times stand directly before a noun. */
+/** These stand directly before a name. */
+const TITLES = createKeySet("دکتر مهندس استاد حاج امام سید عمو خاله دایی عمه");
+/** Measures and times stand directly before a noun. */
 const NOUNS_WITHOUT_EZAFE = createKeySet(
   "تا نفر عدد دانه دونه کیلو کیلوگرم گرم لیتر متر کیلومتر جور نوع بار دفعه " +
-    "تومان تومن ریال دلار درصد دکتر مهندس حاج امام سید عمو خاله دایی عمه اقا " +
+    "تومان تومن ریال دلار درصد " +
     "امروز فردا دیروز امشب دیشب امسال الان حالا کس وقتی",
 );
 /** After a numeral these measure the next noun: یک لیوان آب. */
@@ -48,6 +50,7 @@ const RELATIONAL_WORDS = createKeySet(
   "سمت طرف اهل ساخت مال اخر ته سر وسط اسم قیمت شماره انواع مواظب مراقب مشغول " +
     "دچار عاشق منتظر متوجه وارد نزدیک شبیه مخالف نگران مخصوص شامل باعث سوار قربان",
 );
+const RELATIVE_TIMES = createKeySet("پیش قبل بعد");
 const DEMONSTRATIVES = createKeySet("این ان اون");
 const INTENSIFIERS = createKeySet("خیلی بسیار");
 const COPULAR_VERB = /^(?:است|ن?(?:می)?(?:هست|یست|بود|باش|شد|شو|ش[همین]$)|بش)/;
@@ -99,6 +102,10 @@ function needsEzafe(context: Context): boolean {
     getClass(next) === "num" || next.analysis?.stem.spelling === "چند";
   if (isBeforeNumber && NOUNS_BEFORE_NUMBERS.has(key))
     return !isCounted(context);
+  // hafte-ye pish is "last week", and do hafte pish "two weeks ago".
+  if (CONTAINERS.has(key) && RELATIVE_TIMES.has(next.token.key)) {
+    return !isCounted(context) && context.afterNext?.token.key !== "از";
+  }
   if (
     RELATIONAL_WORDS.has(key) &&
     !head.verbGroup &&
@@ -127,7 +134,7 @@ function needsEzafe(context: Context): boolean {
       );
     case "noun":
     case "verb":
-      return !isMeasure(context) && isModifier(context);
+      return !isMeasureOrTitle(context) && isModifier(context);
     default:
       return false;
   }
@@ -154,10 +161,11 @@ function isCounted({ previous }: Context): boolean {
   return getClass(previous) === "num" || key === "چند" || key === "هر";
 }
 
-function isMeasure(context: Context): boolean {
+function isMeasureOrTitle(context: Context): boolean {
   const { key } = context.head.token;
   return (
     NOUNS_WITHOUT_EZAFE.has(key) ||
+    (TITLES.has(key) && (getClass(context.next) ?? "name") === "name") ||
     (CONTAINERS.has(key) &&
       isCounted(context) &&
       getClass(context.next) !== "adj")
@@ -195,6 +203,8 @@ function isModifier(context: Context): boolean {
     key === head.token.key
   )
     return false;
+  // The comparative of "X behtar az Y" is the predicate.
+  if (key.endsWith("تر") && afterNext?.token.key === "از") return false;
   // fekr-e khubi, though خوبی is also the noun "goodness".
   if (next.token.analyses.some(isIndefiniteAdjective)) return true;
   // in mard pedar-e man ast

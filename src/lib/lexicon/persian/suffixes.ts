@@ -212,7 +212,7 @@ const DETERMINER: Slot = {
     EZAFE,
     {
       features: ["indefinite"],
-      cost: 5,
+      cost: 4.5,
       partsOfSpeech: ["noun", "verb", "adj", "adv", "pron", "det", "num"],
       forms: { consonant: "ی:i", vowel: "یی:yi", heh: "_ای:i", yeh: "_ای:i" },
     },
@@ -231,7 +231,10 @@ const DETERMINER: Slot = {
 
 const ENCLITIC: Slot = {
   suffixes: [
-    ...createPersonSuffixes("copula", COPULA_FORMS, 6),
+    // The plural persons are rarer.
+    ...createPersonSuffixes("copula", COPULA_FORMS, 6).map((suffix) =>
+      suffix.features[0]?.endsWith("p") ? { ...suffix, cost: 7.5 } : suffix,
+    ),
     {
       features: ["object-marker"],
       cost: 6,
@@ -256,7 +259,7 @@ const OBJECT: Slot = {
 
 const IMPERATIVE: Suffix = {
   features: ["imperative"],
-  cost: 1,
+  cost: 1.8,
   forms: { consonant: ":", vowel: ": ی:y" },
   requiredFeature: "subjunctive",
 };
@@ -267,7 +270,7 @@ export const SLOTS: Record<StemClass, Slot[]> = {
   present: [
     {
       suffixes: [
-        ...createPersonSuffixes("subject", PRESENT_SUBJECT_FORMS, 1),
+        ...createPersonSuffixes("subject", PRESENT_SUBJECT_FORMS, 1.8),
         IMPERATIVE,
       ],
       isRequired: true,
@@ -276,7 +279,7 @@ export const SLOTS: Record<StemClass, Slot[]> = {
   ],
   past: [
     {
-      suffixes: createPersonSuffixes("subject", PAST_SUBJECT_FORMS, 1),
+      suffixes: createPersonSuffixes("subject", PAST_SUBJECT_FORMS, 1.8),
       isRequired: true,
     },
     OBJECT,

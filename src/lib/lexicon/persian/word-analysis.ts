@@ -20,6 +20,7 @@ const BASE_MAX_COST = 9;
 const MAX_COST_PER_STEM_LETTER = 1.6;
 const MISPLACED_SEPARATOR_COST = 3;
 const OMITTED_SEPARATOR_COST = 1.5;
+const SPOKEN_HOMOGRAPH_COST = 1.5;
 const LETTER_VARIANT_COST = 3;
 const CONTRADICTED_VOWEL_COST = 8;
 
@@ -39,7 +40,7 @@ const analyzeKey = createAnalyzer({
  * key leaves out (ZWNJ, spaces, short vowels, madda) decides among them.
  */
 export function analyzePersianWord(word: string): Analysis[] {
-  return sortByCost(
+  const analyses = sortByCost(
     analyzeKey(buildKey(word))
       .filter(isPlausible)
       .map((analysis) =>
@@ -50,6 +51,15 @@ export function analyzePersianWord(word: string): Analysis[] {
               cost: analysis.cost + getSpellingCost(word, analysis),
             },
       ),
+  );
+  if (!analyses.some(({ features }) => features.length === 0)) return analyses;
+  // A word that is a headword, such as میان, is less often a spoken inflection.
+  return sortByCost(
+    analyses.map((analysis) =>
+      analysis.features.length > 1 && analysis.features.includes("spoken")
+        ? { ...analysis, cost: analysis.cost + SPOKEN_HOMOGRAPH_COST }
+        : analysis,
+    ),
   );
 }
 
