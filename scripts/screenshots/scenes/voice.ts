@@ -10,7 +10,6 @@ import {
   translateText,
 } from "@/scripts/screenshots/scenes/translate";
 import type { RecognitionErrorCode } from "@/src/lib/services/voice-services";
-import type { Language } from "@/src/lib/text/language";
 
 const TURNS = [
   ["en", "How much is this rug?", "این قالی چند است؟"],
@@ -18,8 +17,11 @@ const TURNS = [
   ["en", "No, please, tell me.", "نه، خواهش می‌کنم، بفرمایید."],
 ] as const;
 
-const LONG_SPEECH =
-  "We left the hotel early and walked to the square, where the shops of the bazaar were opening one by one and the air was still cool, and now we cannot find our way back";
+/** Each goes on for several seconds after the word that its scenes wait for. */
+const LONG_SPEECH = {
+  en: "We left the hotel early and walked to the square, where the shops of the bazaar were opening one by one, and now we cannot find our way back, so could you please show us on this map where we are",
+  fa: "ببخشید، تا فرودگاه چقدر راه است؟ پرواز ما ساعت هشت است و هنوز چمدان‌ها را از هتل نگرفته‌ایم",
+};
 
 function createConversationRecords(isOpen: boolean): Record<string, unknown> {
   const [, sourceText, targetText] = TURNS[0];
@@ -49,15 +51,10 @@ async function sendTurn(driver: SceneDriver, text: string): Promise<void> {
   await driver.tap(driver.t("conversation.send"));
 }
 
-/** Makes the next session in `language` last longer than a screenshot takes. */
-function setLongSpeech(
-  { page }: SceneDriver,
-  language: Language,
-  text: string,
-): Promise<string> {
-  return page.evaluate(
-    (speech) => (fakes.recognizer.spokenTexts[speech.language] = speech.text),
-    { language, text: `${text} ${text} ${text}` },
+async function setLongSpeech({ page }: SceneDriver): Promise<void> {
+  await page.evaluate(
+    (texts) => (fakes.recognizer.spokenTexts = texts),
+    LONG_SPEECH,
   );
 }
 
@@ -106,15 +103,15 @@ const LISTENING_SCENES: Scene[] = [
     name: "listening-transcript",
     records: PERSIAN_FIRST,
     async prepare(driver) {
-      await setLongSpeech(driver, "fa", "ببخشید، تا فرودگاه چقدر راه است؟");
+      await setLongSpeech(driver);
       await driver.tap(driver.t("listening.dictate"));
-      await driver.waitForText(/است؟/);
+      await driver.waitForText(/فرودگاه/);
     },
   },
   {
     name: "listening-long",
     async prepare(driver) {
-      await setLongSpeech(driver, "en", LONG_SPEECH);
+      await setLongSpeech(driver);
       await driver.tap(driver.t("listening.dictate"));
       await driver.waitForText(/cannot/);
     },
@@ -202,7 +199,7 @@ const CONVERSATION_SCENES: Scene[] = [
     path: "/conversation",
     records: OPEN_CONVERSATION,
     prepare: ({ fill, t }) =>
-      fill(t("conversation.input"), LONG_SPEECH.repeat(31)),
+      fill(t("conversation.input"), LONG_SPEECH.en.repeat(26)),
   },
   {
     name: "conversation-detail",
@@ -222,9 +219,9 @@ const FACE_TO_FACE_SCENES: Scene[] = [
     name: "face-to-face-listening",
     path: "/face-to-face",
     async prepare(driver) {
-      await setLongSpeech(driver, "fa", "این قالی کار دست استادان تبریز است");
+      await setLongSpeech(driver);
       await driver.tap("صحبت به فارسی");
-      await driver.waitForText(/تبریز/);
+      await driver.waitForText(/فرودگاه/);
     },
   },
   {

@@ -142,9 +142,10 @@ export function createListeningStore(
     services.lifecycle.subscribe((isForeground) => {
       // Android reports its permission prompt as leaving the app.
       if (isForeground || isRequestingPermission) return;
-      // A stopped capture has released the microphone, and its transcript is on its way.
-      const { phase, failure } = store.getState();
-      if (phase !== "finishing" || failure) cancelListening();
+      // An upload no longer holds the microphone, so it may finish.
+      const { phase, usesServer, failure } = store.getState();
+      const isUploading = usesServer && phase === "finishing" && !failure;
+      if (!isUploading) cancelListening();
     }),
   );
   return store;

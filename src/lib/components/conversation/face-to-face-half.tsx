@@ -58,7 +58,7 @@ function LatestTurn({ turn }: { turn: ConversationTurn }): ReactElement {
       <AppText size={getResultTextSize(turn.translated)} weight="medium">
         {turn.translated}
       </AppText>
-      <TurnNotes turn={turn} />
+      <TurnNotes turn={turn} explainsPersian={language === "en"} />
     </>
   ) : (
     <MissingTranslation turn={turn} />
@@ -84,10 +84,14 @@ function HalfContent({
       </>
     );
   }
-  if (request && !failure) {
+  if (request) {
     return (
       <AppText size="subtitle" color="textMuted" align="center">
-        {t("conversation.faceToFace.otherIsSpeaking")}
+        {failure
+          ? t(`listening.failures.${failure.cause}.title`, {
+              language: t(`languages.${request.language}`),
+            })
+          : t("conversation.faceToFace.otherIsSpeaking")}
       </AppText>
     );
   }

@@ -63,17 +63,20 @@ export function MissingTranslation({ turn }: TurnProps): ReactElement {
 }
 
 /** What a reader must know about a turn's translation: its origin, doubtful numbers, idioms and prices. */
-export function TurnNotes({ turn }: TurnProps): ReactElement {
+export function TurnNotes({
+  turn,
+  explainsPersian = true,
+}: TurnProps & { explainsPersian?: boolean }): ReactElement {
   const { t } = useTranslation();
   const isGloss = useMemo(() => isWordByWord(turn), [turn]);
   const isOnline = useStoreState("network", (state) => state.isOnline);
+  const persianText = turn.speaker === "fa" ? turn.original : turn.translated;
   return (
     <>
       {isGloss && <Notice icon="info" message={t("offline.wordByWord")} />}
       <TranslationAnnotations
-        notes={turn.notes}
         unverifiedNumbers={turn.unverifiedNumbers}
-        persianText={turn.speaker === "fa" ? turn.original : turn.translated}
+        {...(explainsPersian && { notes: turn.notes, persianText })}
       />
       {turn.offline && (
         <View style={styles.origin}>
