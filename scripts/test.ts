@@ -19,7 +19,8 @@ async function main(): Promise<void> {
   await requirePostgres();
 
   runCommand(process.execPath, [require.resolve("jest/bin/jest")]);
-  runCommand("go", ["-C", "server", "test", "-race", "./..."], {
+  // Go's test cache does not see the binaries that the server's end-to-end tests build.
+  runCommand("go", ["-C", "server", "test", "-race", "-count=1", "./..."], {
     DATABASE_URL,
   });
   runCommand(process.execPath, [

@@ -38,7 +38,7 @@ export function useStoreState<Name extends keyof Stores, Value>(
 export function useStoreActions<Name extends keyof Stores>(
   name: Name,
 ): ActionsOf<StateOf<Name>> {
-  return useNamedStore(name).getState() as ActionsOf<StateOf<Name>>;
+  return useNamedStore(name).getState();
 }
 
 export function useSetting<Name extends keyof Settings>(
