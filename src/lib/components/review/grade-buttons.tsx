@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { TouchTarget } from "@/src/lib/components/touch-target";
@@ -35,6 +35,8 @@ export function GradeButtons({
 }: GradeButtonsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  // Large text gets two rows of two.
+  const flexBasis = useWindowDimensions().fontScale > 1.3 ? "40%" : "20%";
   const now = useServices().getCurrentTime();
   return (
     <View style={styles.row}>
@@ -50,7 +52,10 @@ export function GradeButtons({
             accessibilityHint={interval}
             style={[
               styles.button,
-              { backgroundColor: isDefault ? colors.primary : colors.surface },
+              {
+                flexBasis,
+                backgroundColor: isDefault ? colors.primary : colors.surface,
+              },
             ]}
             onPress={() => onGrade(grade)}
           >
@@ -76,7 +81,6 @@ export function GradeButtons({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: {
-    minWidth: "22%",
     flexGrow: 1,
     alignItems: "center",
     padding: SPACING.sm,

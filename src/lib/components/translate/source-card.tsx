@@ -1,6 +1,11 @@
 import type { ReactElement, RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type TextInput, View } from "react-native";
+import {
+  StyleSheet,
+  type TextInput,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { Card } from "@/src/lib/components/card";
 import { CharacterCounter } from "@/src/lib/components/character-counter";
@@ -12,6 +17,9 @@ import { countCodePoints } from "@/src/lib/text/length";
 import { SPACING } from "@/src/lib/theme";
 
 const MAX_LENGTH_FOR_LARGE_TYPE = 80;
+const TALL_INPUT = { minHeight: 132, maxHeight: 220 };
+/** Leaves room for the result. */
+const SHORT_INPUT = { minHeight: 64, maxHeight: 120 };
 
 interface SourceCardProps {
   inputRef: RefObject<TextInput | null>;
@@ -28,6 +36,8 @@ function SourceInput({ inputRef }: SourceCardProps): ReactElement {
     "translator",
     (state) => state.output.status !== "none",
   );
+  const { fontScale } = useWindowDimensions();
+  const { minHeight, maxHeight } = hasOutput ? SHORT_INPUT : TALL_INPUT;
   return (
     <TextField
       ref={inputRef}
@@ -38,7 +48,7 @@ function SourceInput({ inputRef }: SourceCardProps): ReactElement {
       size={text.length > MAX_LENGTH_FOR_LARGE_TYPE ? "subtitle" : "title"}
       value={text}
       onChangeText={editText}
-      style={[styles.input, hasOutput ? styles.shortInput : styles.tallInput]}
+      style={[styles.input, { minHeight, maxHeight: maxHeight * fontScale }]}
     />
   );
 }
@@ -79,8 +89,6 @@ export function SourceCard({ inputRef }: SourceCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
-  tallInput: { minHeight: 132, maxHeight: 220 },
-  shortInput: { minHeight: 64, maxHeight: 120 },
   toolbar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
   counter: { flex: 1, alignItems: "flex-end", paddingHorizontal: SPACING.md },
 });
