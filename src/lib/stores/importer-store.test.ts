@@ -31,7 +31,7 @@ async function fetchPage(): Promise<void> {
   await importer.getState().fetchPage();
 }
 
-test.each([
+test.each<[string, string, () => Promise<void> | void]>([
   ["import-file", "fa", () => pickFile("صبح بخیر.")],
   ["import-web", "fa", fetchPage],
   ["typed", "en", () => typeMessage("Good morning.")],

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/src/lib/components/app-text";
+import { SourceName } from "@/src/lib/components/import/source-name";
 import { Suggestion } from "@/src/lib/components/translate/suggestion";
 import { useStoreState } from "@/src/lib/hooks/use-stores";
 import { getSelectedText } from "@/src/lib/stores/importer-store";
@@ -24,9 +24,9 @@ export function ContinueReading(): ReactElement | null {
       title={t("import.continueReading")}
       onPress={() => router.navigate("/reader")}
     >
-      <AppText size="caption" color="textMuted" numberOfLines={1}>
-        {source.title ?? source.localParts[0]?.slice(0, MAX_SNIPPET_LENGTH)}
-      </AppText>
+      <SourceName
+        name={source.title ?? source.text.trim().slice(0, MAX_SNIPPET_LENGTH)}
+      />
     </Suggestion>
   );
 }

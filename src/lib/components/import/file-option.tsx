@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
 import { EmptyState } from "@/src/lib/components/empty-state";
@@ -12,11 +11,9 @@ import {
   PreviewSkeleton,
 } from "@/src/lib/components/import/preview-card";
 import { ProblemCard } from "@/src/lib/components/import/problem-card";
-import { useInterfaceLanguage } from "@/src/lib/hooks/use-appearance";
+import { SourceName } from "@/src/lib/components/import/source-name";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
 import { MAX_FILE_KILOBYTES } from "@/src/lib/stores/text-file";
-import { getStartSide } from "@/src/lib/text/direction";
-import { detectLanguage } from "@/src/lib/text/language";
 import { RADII, SPACING } from "@/src/lib/theme";
 
 const LIMIT_VALUES = { kilobytes: MAX_FILE_KILOBYTES };
@@ -24,19 +21,16 @@ const LIMIT_VALUES = { kilobytes: MAX_FILE_KILOBYTES };
 function FileNameBar({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
   const { pickFile } = useStoreActions("importer");
-  const interfaceLanguage = useInterfaceLanguage();
   return (
     <Card style={styles.bar}>
       <Icon name="file" />
-      <AppText
-        language={detectLanguage(name) ?? interfaceLanguage}
-        align={getStartSide(interfaceLanguage)}
-        numberOfLines={1}
+      <SourceName
+        name={name}
+        size="body"
+        color="text"
         ellipsizeMode="middle"
         style={styles.name}
-      >
-        {name}
-      </AppText>
+      />
       <Button
         variant="text"
         label={t("import.file.change")}

@@ -6,6 +6,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { LengthLabel } from "@/src/lib/components/import/preview-card";
+import { SourceName } from "@/src/lib/components/import/source-name";
 import { TextField } from "@/src/lib/components/text-field";
 import { Suggestion } from "@/src/lib/components/translate/suggestion";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
@@ -49,9 +50,7 @@ function AddressSuggestion(): ReactElement | null {
       title={t("import.message.useAddress")}
       onPress={() => editAddress(address)}
     >
-      <AppText language="en" size="caption" color="textMuted" numberOfLines={1}>
-        {address}
-      </AppText>
+      <SourceName name={address} />
     </Suggestion>
   );
 }

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View, type ViewToken } from "react-native";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { Card } from "@/src/lib/components/card";
+import { SourceName } from "@/src/lib/components/import/source-name";
 import { DocumentRow } from "@/src/lib/components/reader/document-row";
 import { Skeleton } from "@/src/lib/components/skeleton";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
@@ -22,11 +23,7 @@ function DocumentHeading({ source }: { source: ReaderDocument }): ReactElement {
       <AppText size="caption" weight="medium" color="primary">
         {t(`reader.direction.${source.sourceLang}`)}
       </AppText>
-      {source.title && (
-        <AppText size="caption" color="textMuted" numberOfLines={2}>
-          {source.title}
-        </AppText>
-      )}
+      {source.title && <SourceName name={source.title} />}
     </View>
   );
 }
