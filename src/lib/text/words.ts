@@ -6,13 +6,14 @@ export type TextSegment = {
   kind: "word" | "number" | "other";
 };
 
-export const URL_PATTERN = /(?:https?:\/\/|www\.)\S+/gi;
+// No i flag: TOKEN shares this source, and its Unicode classes compile slower with it.
+export const URL_PATTERN = /(?:(?:[Hh]ttps?|HTTPS?):\/\/|(?:[Ww]ww|WWW)\.)\S+/g;
 
 const WORD = /\p{L}[\p{L}\p{M}]*(?:(?:['’]|\u200C+|\u200D)[\p{L}\p{M}]+)*/u;
 const NUMBER = /\p{Nd}+(?:[.,:/٫٬]\p{Nd}+)*/u;
 const TOKEN = new RegExp(
   `${URL_PATTERN.source}|(${WORD.source})|(${NUMBER.source})`,
-  "giu",
+  "gu",
 );
 
 /**
