@@ -39,6 +39,7 @@ function DraftField({ inputRef }: { inputRef: Ref<TextInput> }): ReactElement {
         ref={inputRef}
         label={t("conversation.input")}
         value={draft}
+        maxFontSizeMultiplier={1.5}
         returnKeyType="send"
         submitBehavior="submit"
         onChangeText={editDraft}

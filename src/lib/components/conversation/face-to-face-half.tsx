@@ -55,7 +55,11 @@ function LatestTurn({ turn }: { turn: ConversationTurn }): ReactElement {
   }
   return hasTranslation ? (
     <>
-      <AppText size={getResultTextSize(turn.translated)} weight="medium">
+      <AppText
+        size={getResultTextSize(turn.translated)}
+        weight="medium"
+        maxFontSizeMultiplier={1.5}
+      >
         {turn.translated}
       </AppText>
       <TurnNotes turn={turn} explainsPersian={language === "en"} />

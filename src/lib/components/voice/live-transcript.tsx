@@ -8,6 +8,7 @@ import type { Language } from "@/src/lib/text/language";
 
 /** About four lines. Only the end of a longer transcript is shown, so that the buttons stay in view. */
 const MAX_SHOWN_LENGTH = 110;
+const TEXT_PROPS = { size: "title", maxFontSizeMultiplier: 1.5 } as const;
 
 function getShownText(transcript: string): string {
   return transcript.length <= MAX_SHOWN_LENGTH
@@ -27,17 +28,17 @@ export function LiveTranscript({
 
   if (transcript !== "") {
     return (
-      <AppText language={language} size="title">
+      <AppText language={language} {...TEXT_PROPS}>
         {getShownText(transcript)}
       </AppText>
     );
   }
   return phase === "listening" ? (
-    <AppText language={language} size="title" color="textMuted">
+    <AppText language={language} {...TEXT_PROPS} color="textMuted">
       {STRINGS[language].listening.prompt}
     </AppText>
   ) : (
-    <AppText size="title" color="textMuted">
+    <AppText {...TEXT_PROPS} color="textMuted">
       {t(`listening.${phase}`)}
     </AppText>
   );
