@@ -1,4 +1,5 @@
 import type { SortedTable } from "@/src/lib/lexicon/sorted-table";
+import { encodeTableText } from "@/src/lib/lexicon/table-encoding";
 import type { TableName } from "@/src/lib/lexicon/word-pack";
 
 /** The tables whose names start with Prefix. */
@@ -22,8 +23,8 @@ export function buildTable<Item>(
     .map((item) => ({ item, cells: formatRow(item) }))
     .map(({ item, cells }) => ({
       item,
-      key: cells[0] ?? "",
-      line: cells.join("\t"),
+      key: encodeTableText(cells[0] ?? ""),
+      line: encodeTableText(cells.join("\t")),
     }))
     .filter(({ key }) => key !== "")
     // Code unit order, as the binary search compares.

@@ -27,7 +27,7 @@ const LATIN_PUNCTUATION: Record<string, string> = {
   "٪": "%",
 };
 /** A doubled consonant is heard only before a vowel: haq, but haqq-e. */
-const FINAL_GEMINATE = /([bdflmnqrstvz])\1$/;
+const FINAL_GEMINATE = /([bdfjklmnqrstvz])\1$/;
 const MAX_PHRASE_LENGTH = 100;
 
 /**

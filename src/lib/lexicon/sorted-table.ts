@@ -1,7 +1,12 @@
+import {
+  decodeTableText,
+  encodeTableText,
+} from "@/src/lib/lexicon/table-encoding";
+
 /**
- * Rows of tab-separated cells in one string, each ending in a line feed and
- * sorted by its first cell, the key. Unlike objects and maps, a string needs no
- * work when it is loaded.
+ * Rows of tab-separated cells in one string, each encoded by encodeTableText,
+ * ending in a line feed and sorted by its first cell, the key. Unlike objects
+ * and maps, a string needs no work when it is loaded.
  */
 export type SortedTable = string;
 
@@ -24,7 +29,7 @@ export function parseOffset(cell: string | undefined): number {
 
 export function readRow(table: SortedTable, offset: number): TableRow {
   const line = table.slice(offset, table.indexOf("\n", offset));
-  return { offset, cells: line.split("\t") };
+  return { offset, cells: line.split("\t").map(decodeTableText) };
 }
 
 export function findRows(table: SortedTable, key: string): TableRow[] {
@@ -35,17 +40,20 @@ export function findRowsByPrefix(
   table: SortedTable,
   prefix: string,
 ): TableRow[] {
-  return readMatchingRows(table, findLowerBound(table, prefix, 0), prefix);
+  const encoded = encodeTableText(prefix);
+  return readMatchingRows(table, findLowerBound(table, encoded, 0), encoded);
 }
 
 export function hasKeyPrefix(table: SortedTable, prefix: string): boolean {
-  return table.startsWith(prefix, findLowerBound(table, prefix, 0));
+  const encoded = encodeTableText(prefix);
+  return table.startsWith(encoded, findLowerBound(table, encoded, 0));
 }
 
 /** Returns the rows whose keys start with prefix, as a table of their own. */
 export function sliceTable(table: SortedTable, prefix: string): SortedTable {
-  const start = findLowerBound(table, prefix, 0);
-  return table.slice(start, findLowerBound(table, `${prefix}\uFFFF`, start));
+  const encoded = encodeTableText(prefix);
+  const start = findLowerBound(table, encoded, 0);
+  return table.slice(start, findLowerBound(table, `${encoded}\x7F`, start));
 }
 
 /** Returns the rows whose key is a prefix of text, shortest key first. */
@@ -55,9 +63,11 @@ export function findRowsPrefixing(
   minLength = 1,
 ): TableRow[] {
   const rows: TableRow[] = [];
+  const encoded = encodeTableText(text);
   let offset = 0;
-  for (let length = minLength; length <= text.length; length++) {
-    const prefix = text.slice(0, length);
+  const firstLength = encodeTableText(text.slice(0, minLength - 1)).length + 1;
+  for (let length = firstLength; length <= encoded.length; length++) {
+    const prefix = encoded.slice(0, length);
     if (!table.startsWith(prefix, offset)) {
       offset = findLowerBound(table, prefix, offset);
       if (!table.startsWith(prefix, offset)) break;
