@@ -1,5 +1,5 @@
-import { requireHttpsUrl } from "@/src/lib/services/api-url";
 import { createDeviceServices } from "@/src/lib/services/adapters/device-services";
+import { requireHttpsUrl } from "@/src/lib/services/api-url";
 import { registerApp } from "@/src/register-app";
 
 registerApp(

@@ -48,6 +48,14 @@ test("reports the server's error code", async () => {
   });
 });
 
+test("reports the server's error code for an audio request", async () => {
+  const api = createHttpApi(await startStandIn("ok"));
+
+  await expect(
+    api.synthesizeSpeech({ lang: "fa", text: "سلام" }),
+  ).rejects.toMatchObject({ code: "route_not_found" });
+});
+
 test("reports a rate limit with its Retry-After", async () => {
   const api = createHttpApi(await startStandIn("429"));
 

@@ -44,13 +44,11 @@ test("version 1 cached translations answer offline", async () => {
   services.connectivity.setValue(false);
   const { translator } = await launchStores(services);
 
-  translator
-    .getState()
-    .fillInput({
-      text: "We return tomorrow.",
-      sourceLang: "en",
-      origin: "typed",
-    });
+  translator.getState().fillInput({
+    text: "We return tomorrow.",
+    sourceLang: "en",
+    origin: "typed",
+  });
   await translator.getState().submitText();
 
   expect(translator.getState().output).toMatchObject({

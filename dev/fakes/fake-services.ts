@@ -52,7 +52,9 @@ export function createFakeServices(): FakeServices {
     hashText,
     getCurrentTime: () => new Date(),
     getDeviceLanguage: () => "en",
+    applyNativeTheme: () => undefined,
     playHaptic: () => undefined,
+    keepScreenOn: () => () => undefined,
     hideSplashScreen: () => undefined,
   };
 }

@@ -5,12 +5,12 @@ import type { TextInput } from "react-native";
 
 import { Button } from "@/src/lib/components/button";
 import { OfflineBanner } from "@/src/lib/components/notice";
+import { FeaturedTopics } from "@/src/lib/components/phrasebook/topic-grid";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { DirectionBar } from "@/src/lib/components/translate/direction-bar";
+import { InputSuggestions } from "@/src/lib/components/translate/input-suggestions";
 import { Output } from "@/src/lib/components/translate/output";
 import { SourceCard } from "@/src/lib/components/translate/source-card";
-import { InputSuggestions } from "@/src/lib/components/translate/input-suggestions";
-import { FeaturedTopics } from "@/src/lib/components/phrasebook/topic-grid";
 import { TranslateActions } from "@/src/lib/components/translate/translate-actions";
 import { useStoreActions } from "@/src/lib/hooks/use-stores";
 
@@ -18,6 +18,7 @@ export default function TranslateScreen(): ReactElement {
   const { t } = useTranslation();
   const { startReply } = useStoreActions("translator");
   const inputRef = useRef<TextInput>(null);
+  const focusInput = (): void => inputRef.current?.focus();
 
   return (
     <Screen
@@ -31,7 +32,7 @@ export default function TranslateScreen(): ReactElement {
           onPress={() => router.push("/import")}
         />
       }
-      footer={<TranslateActions />}
+      footer={<TranslateActions onTypeInstead={focusInput} />}
     >
       <ScreenScrollView keyboardDismissMode="on-drag">
         <OfflineBanner message={t("offline.banner")} />
@@ -42,7 +43,7 @@ export default function TranslateScreen(): ReactElement {
         <Output
           onReply={() => {
             startReply();
-            inputRef.current?.focus();
+            focusInput();
           }}
         />
       </ScreenScrollView>

@@ -82,6 +82,10 @@ export interface Services extends VoiceServices {
   hashText: (text: string) => Promise<string>;
   getCurrentTime: () => Date;
   getDeviceLanguage: () => Language;
+  /** Makes the keyboard, the system bars and native dialogs follow the app's theme. */
+  applyNativeTheme: (theme: "system" | "light" | "dark") => void;
   playHaptic: () => void;
+  /** Stops the screen from locking until the returned function is called. */
+  keepScreenOn: () => Unsubscribe;
   hideSplashScreen: () => void;
 }

@@ -9,10 +9,6 @@ import {
   createBackupStore,
 } from "@/src/lib/stores/backup-store";
 import {
-  createImportStores,
-  type ImportStores,
-} from "@/src/lib/stores/import-stores";
-import {
   createDictionaryStore,
   type DictionaryStore,
 } from "@/src/lib/stores/dictionary-store";
@@ -21,9 +17,9 @@ import {
   type FinglishStore,
 } from "@/src/lib/stores/finglish-store";
 import {
-  createWordSheetStore,
-  type WordSheetStore,
-} from "@/src/lib/stores/word-sheet-store";
+  createImportStores,
+  type ImportStores,
+} from "@/src/lib/stores/import-stores";
 import { createSavedStore } from "@/src/lib/stores/saved-store";
 import { createSettingsStore } from "@/src/lib/stores/settings-store";
 import type { StoreContext } from "@/src/lib/stores/store-context";
@@ -36,6 +32,10 @@ import {
   createVoiceStores,
   type VoiceStores,
 } from "@/src/lib/stores/voice-stores";
+import {
+  createWordSheetStore,
+  type WordSheetStore,
+} from "@/src/lib/stores/word-sheet-store";
 
 export interface Stores
   extends

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
-import { IconButton } from "@/src/lib/components/icon-button";
 import { LengthLabel } from "@/src/lib/components/import/preview-card";
 import { SourceName } from "@/src/lib/components/import/source-name";
+import { InputToolbar } from "@/src/lib/components/input-toolbar";
 import { TextField } from "@/src/lib/components/text-field";
 import { Suggestion } from "@/src/lib/components/translate/suggestion";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
@@ -63,24 +63,14 @@ export function MessageOption(): ReactElement {
     <>
       <Card>
         <MessageInput />
-        <View style={styles.toolbar}>
-          <View style={styles.buttons}>
-            <IconButton
-              icon="paste"
-              label={t("common.paste")}
-              onPress={() => void pasteText()}
-            />
-            <IconButton
-              icon="close"
-              label={t("import.message.clear")}
-              disabled={isEmpty}
-              onPress={() => editMessage("")}
-            />
-          </View>
-          <View style={styles.length}>
-            <MessageLength />
-          </View>
-        </View>
+        <InputToolbar
+          isEmpty={isEmpty}
+          clearLabel={t("import.message.clear")}
+          onPaste={() => void pasteText()}
+          onClear={() => editMessage("")}
+        >
+          <MessageLength />
+        </InputToolbar>
       </Card>
       <AddressSuggestion />
       {isEmpty && (
@@ -99,12 +89,4 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg,
     marginTop: SPACING.md,
   },
-  toolbar: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    padding: SPACING.xs,
-  },
-  buttons: { flexDirection: "row" },
-  length: { flexShrink: 1, paddingHorizontal: SPACING.md },
 });

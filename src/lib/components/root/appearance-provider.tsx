@@ -1,5 +1,10 @@
 import { StatusBar } from "expo-status-bar";
-import { type PropsWithChildren, type ReactElement, useMemo } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useMemo,
+} from "react";
 import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 
@@ -23,7 +28,8 @@ export function AppearanceProvider({
   interfaceLanguage: languageChoice = "system",
   children,
 }: AppearanceProviderProps): ReactElement {
-  const { getDeviceLanguage } = useServices();
+  const { applyNativeTheme, getDeviceLanguage } = useServices();
+  useEffect(() => applyNativeTheme(theme), [applyNativeTheme, theme]);
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = theme === "system" ? systemScheme : theme;
   const interfaceLanguage =

@@ -1,15 +1,10 @@
 import type { ReactElement, RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  StyleSheet,
-  type TextInput,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { StyleSheet, type TextInput, useWindowDimensions } from "react-native";
 
 import { Card } from "@/src/lib/components/card";
 import { CharacterCounter } from "@/src/lib/components/character-counter";
-import { IconButton } from "@/src/lib/components/icon-button";
+import { InputToolbar } from "@/src/lib/components/input-toolbar";
 import { TextField } from "@/src/lib/components/text-field";
 import { useInterfaceLanguage } from "@/src/lib/hooks/use-appearance";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
@@ -67,28 +62,18 @@ export function SourceCard({ inputRef }: SourceCardProps): ReactElement {
   return (
     <Card>
       <SourceInput inputRef={inputRef} />
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="paste"
-          label={t("common.paste")}
-          onPress={() => void pasteText()}
-        />
-        <IconButton
-          icon="close"
-          label={t("translate.clear")}
-          disabled={isEmpty}
-          onPress={() => editText("")}
-        />
-        <View style={styles.counter}>
-          <SourceCounter />
-        </View>
-      </View>
+      <InputToolbar
+        isEmpty={isEmpty}
+        clearLabel={t("translate.clear")}
+        onPaste={() => void pasteText()}
+        onClear={() => editText("")}
+      >
+        <SourceCounter />
+      </InputToolbar>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   input: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
-  toolbar: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
-  counter: { flex: 1, alignItems: "flex-end", paddingHorizontal: SPACING.md },
 });

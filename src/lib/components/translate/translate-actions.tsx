@@ -8,7 +8,11 @@ import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
 import { canTranslate } from "@/src/lib/stores/translator-store";
 import { SPACING } from "@/src/lib/theme";
 
-export function TranslateActions(): ReactElement {
+export function TranslateActions({
+  onTypeInstead,
+}: {
+  onTypeInstead: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { submitText } = useStoreActions("translator");
   const isEnabled = useStoreState("translator", ({ text }) =>
@@ -20,7 +24,7 @@ export function TranslateActions(): ReactElement {
   );
   return (
     <View style={styles.row}>
-      <DictationButton />
+      <DictationButton onTypeInstead={onTypeInstead} />
       <Button
         label={t("translate.submit")}
         isDisabled={!isEnabled}

@@ -8,6 +8,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { useColors } from "@/src/lib/hooks/use-appearance";
+import { useKeepScreenOn } from "@/src/lib/hooks/use-keep-screen-on";
 import type { Language } from "@/src/lib/text/language";
 import { type ColorToken, LINE_HEIGHT_RATIOS, SPACING } from "@/src/lib/theme";
 
@@ -32,6 +33,7 @@ export function FullScreenText({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const fontSize = getFontSize(text);
+  useKeepScreenOn();
   return (
     <Modal
       statusBarTranslucent

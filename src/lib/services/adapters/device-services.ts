@@ -4,8 +4,10 @@ import {
   randomUUID,
 } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
+import { Appearance } from "react-native";
 
 import { asyncStorage } from "@/src/lib/services/adapters/async-storage";
 import { clipboard } from "@/src/lib/services/adapters/clipboard";
@@ -40,7 +42,15 @@ export function createDeviceServices(apiUrl: string): Services {
     getCurrentTime: () => new Date(),
     getDeviceLanguage: () =>
       getLocales()[0].languageCode === "fa" ? "fa" : "en",
+    applyNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
     playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    keepScreenOn() {
+      const tag = randomUUID();
+      // Android rejects both calls once its activity is gone, when there is no screen to keep on.
+      activateKeepAwakeAsync(tag).catch(() => undefined);
+      return () => void deactivateKeepAwake(tag).catch(() => undefined);
+    },
     hideSplashScreen: SplashScreen.hide,
   };
 }

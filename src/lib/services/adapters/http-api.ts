@@ -16,16 +16,29 @@ const TRANSCRIPTION_TIMEOUT_MS = 60_000;
 
 type ErrorBody = Partial<components["schemas"]["WordNotFoundResponse"]>;
 
+/** axios leaves the error body of an audio request undecoded. */
+function decodeErrorBody(bytes: ArrayBuffer): ErrorBody | null {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes)) as ErrorBody;
+  } catch {
+    return null;
+  }
+}
+
 function convertToApiError(error: unknown): ApiError {
-  if (!axios.isAxiosError<ErrorBody | null>(error) || !error.response) {
+  if (!axios.isAxiosError<unknown>(error) || !error.response) {
     const isTimeout = axios.isAxiosError(error) && error.code === "ETIMEDOUT";
     return new ApiError(isTimeout ? "timeout" : "network_error");
   }
-  const { data, status, headers } = error.response;
+  const { data, status, headers, config } = error.response;
+  const body =
+    config.responseType === "arraybuffer"
+      ? decodeErrorBody(data as ArrayBuffer)
+      : (data as ErrorBody | null);
   // A proxy in front of the server answers without a code.
   const defaultCode = status === 429 ? "rate_limited" : "internal_error";
-  return new ApiError(data?.code ?? defaultCode, {
-    suggestions: data?.suggestions,
+  return new ApiError(body?.code ?? defaultCode, {
+    suggestions: body?.suggestions,
     retryAfterSeconds: Number(headers["retry-after"]) || undefined,
   });
 }
