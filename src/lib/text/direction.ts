@@ -8,6 +8,9 @@ const AMBIGUOUS_PARAGRAPH_STARTS = {
   fa: /^(?=[^\u0621-\u064A\u067E-\u06D3\n])/gm,
   en: /^(?=[^A-Za-z\n]*[\u0600-\u06FF])/gm,
 } as const;
+/** A phone or card number: digit groups after a plus sign or a leading zero, or four groups of four. */
+const GROUPED_NUMBER =
+  /(?<![\d۰-۹.,٫٬:/])(?:\+[\d۰-۹]+(?:[ -][\d۰-۹]+)*|[0۰][\d۰-۹]+(?:[ -][\d۰-۹]{2,})+|[\d۰-۹]{4}(?:[ -][\d۰-۹]{4}){3})/g;
 
 export function getTextDirection(language: Language): TextDirection {
   return language === "fa" ? "rtl" : "ltr";
@@ -20,11 +23,14 @@ export function getStartSide(language: Language): "left" | "right" {
 
 /**
  * Android takes a paragraph's direction from its first strong character, so a
- * Persian sentence that starts with "Wi-Fi" needs a leading mark. For display
- * only: the marks must stay out of stored, copied and shared text.
+ * Persian sentence that starts with "Wi-Fi" needs a leading mark. The groups of
+ * a phone number would run right to left, so it is isolated. For display only:
+ * the marks must stay out of stored, copied and shared text.
  */
 export function addDirectionMarks(text: string, language: Language): string {
-  return text.replace(
+  const isolatedText =
+    language === "fa" ? text.replace(GROUPED_NUMBER, "\u2066$&\u2069") : text;
+  return isolatedText.replace(
     AMBIGUOUS_PARAGRAPH_STARTS[language],
     DIRECTION_MARKS[language],
   );
