@@ -60,7 +60,7 @@ func generateScores(random *rand.Rand, count int, deviation float64) []headScore
 
 // In these tests each output has one spare element, so that a write past its end is a difference too.
 
-func TestQuantizeEqualsPlainTwin(t *testing.T) {
+func TestQuantizeKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		input, output := generateVectors(random, size, 50), generateQuantized(random, size+1)
 		copy(input[0][:], []float32{0.25, 0.75, -0.25, -1.25, 63.75, -63.75, 1e30, -1e30})
@@ -69,7 +69,7 @@ func TestQuantizeEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestMultiplyEqualsPlainTwin(t *testing.T) {
+func TestMultiplyKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		output := generateVectors(random, size+1, 1)
 		matrix := packLinear(generateMatrix(random), keepOrder, keepOrder).matrix
@@ -78,7 +78,7 @@ func TestMultiplyEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestAccumulateSparseEqualsPlainTwin(t *testing.T) {
+func TestAccumulateSparseKernelEqualsPlainTwin(t *testing.T) {
 	positiveCounts := []int{0, 1, 2, 3, 4, 5, 47, 255, 256}
 	comparePlainTwin(t, positiveCounts, func(kernels *kernelSet, random *rand.Rand, positiveCount int) any {
 		var input quantizedVector
@@ -94,7 +94,7 @@ func TestAccumulateSparseEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestMultiplyRowsEqualsPlainTwin(t *testing.T) {
+func TestMultiplyRowsKernelEqualsPlainTwin(t *testing.T) {
 	table := new(embeddingTable)
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		tokens := make([]Token, size)
@@ -108,7 +108,7 @@ func TestMultiplyRowsEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestScoreKeysEqualsPlainTwin(t *testing.T) {
+func TestScoreKeysKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		scores := generateScores(random, size+1, 1)
 		kernels.scoreKeys(scores[:size], &generateVectors(random, 1, 1)[0], generateVectors(random, size, 1))
@@ -116,7 +116,7 @@ func TestScoreKeysEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestApplySoftmaxEqualsPlainTwin(t *testing.T) {
+func TestApplySoftmaxKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		scores := generateScores(random, size+1, 20)
 		kernels.applySoftmax(scores[:size])
@@ -124,7 +124,7 @@ func TestApplySoftmaxEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestSumValuesEqualsPlainTwin(t *testing.T) {
+func TestSumValuesKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		output := generateVectors(random, 2, 1)
 		kernels.sumValues(&output[0], generateScores(random, size, 1), generateVectors(random, size, 1))
@@ -132,7 +132,7 @@ func TestSumValuesEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestUpdateCellEqualsPlainTwin(t *testing.T) {
+func TestUpdateCellKernelEqualsPlainTwin(t *testing.T) {
 	deviations := []int{1, 10, 100}
 	comparePlainTwin(t, deviations, func(kernels *kernelSet, random *rand.Rand, deviation int) any {
 		vectors := generateVectors(random, 4, float64(deviation))
@@ -141,7 +141,7 @@ func TestUpdateCellEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestAddAndNormalizeEqualsPlainTwin(t *testing.T) {
+func TestAddAndNormalizeKernelEqualsPlainTwin(t *testing.T) {
 	comparePlainTwin(t, testSizes, func(kernels *kernelSet, random *rand.Rand, size int) any {
 		x, parameters := generateVectors(random, size+1, 3), generateVectors(random, 2, 1)
 		kernels.addAndNormalize(x[:size], generateVectors(random, size, 3), &layerNorm{parameters[0], parameters[1]})
@@ -149,7 +149,7 @@ func TestAddAndNormalizeEqualsPlainTwin(t *testing.T) {
 	})
 }
 
-func TestLinearIsExactForExtremeWeightsAndInputs(t *testing.T) {
+func TestKernelsAreExactForExtremeWeightsAndInputs(t *testing.T) {
 	extremes := []int8{-127, -65, -64, 64, 65, 127}
 	random := rand.New(rand.NewPCG(1, 0))
 	stored := generateMatrix(random)
