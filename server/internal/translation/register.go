@@ -2,7 +2,6 @@ package translation
 
 import (
 	"context"
-	"fmt"
 	"strings"
 )
 
@@ -40,12 +39,9 @@ func (e writtenPersianEngine) TranslateSentences(ctx context.Context, direction 
 		cued := addRegisterCues(sentence)
 		inputs, inputCounts[index] = append(inputs, cued...), len(cued)
 	}
-	outputs, err := e.engine.TranslateSentences(ctx, direction, inputs)
+	outputs, err := translateAll(ctx, e.engine, direction, inputs)
 	if err != nil {
 		return nil, err
-	}
-	if len(outputs) != len(inputs) {
-		return nil, fmt.Errorf("engine returned %d translations for %d texts", len(outputs), len(inputs))
 	}
 	translations := make([]string, len(sentences))
 	for index, count := range inputCounts {

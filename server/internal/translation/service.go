@@ -2,6 +2,7 @@ package translation
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -13,6 +14,9 @@ import (
 	"hamzaban.app/server/internal/translation/quantity"
 	"hamzaban.app/server/internal/translation/segment"
 )
+
+// deadlineMargin is the time left for the response when retries stop.
+const deadlineMargin = time.Second
 
 // Result is the translation of a text.
 type Result struct {
@@ -108,33 +112,58 @@ func (s *Service) planSegments(direction Direction, text string) (segments []pla
 	return segments, tasks
 }
 
-// runTasks makes one engine call for each strategy, with all the tasks that still need it.
+// runTasks tries each strategy in turn. Retries stop deadlineMargin before the deadline of ctx, because a first
+// translation with its unverified numbers serves the user better than a timeout.
 func (s *Service) runTasks(ctx context.Context, direction Direction, tasks []*task) error {
-	textCounts := make([]int, len(tasks))
-	for _, strategy := range strategies {
-		var texts []string
-		for index, task := range tasks {
-			taskTexts := task.startAttempt(strategy)
-			texts, textCounts[index] = append(texts, taskTexts...), len(taskTexts)
-		}
-		if len(texts) == 0 {
-			continue
-		}
-		translations, err := s.engine.TranslateSentences(ctx, direction, texts)
-		if err != nil {
+	if err := s.runStrategy(ctx, direction, tasks, strategies[0]); err != nil {
+		return err
+	}
+	if deadline, ok := ctx.Deadline(); ok {
+		var cancel context.CancelFunc
+		ctx, cancel = context.WithDeadline(ctx, deadline.Add(-deadlineMargin))
+		defer cancel()
+	}
+	for _, strategy := range strategies[1:] {
+		if err := s.runStrategy(ctx, direction, tasks, strategy); errors.Is(err, context.DeadlineExceeded) {
+			break
+		} else if err != nil {
 			return err
-		}
-		if len(translations) != len(texts) {
-			return fmt.Errorf("engine returned %d translations for %d texts", len(translations), len(texts))
-		}
-		for index, count := range textCounts {
-			if count > 0 {
-				tasks[index].finishAttempt(translations[:count])
-				translations = translations[count:]
-			}
 		}
 	}
 	return nil
+}
+
+// runStrategy makes at most one engine call, with all the tasks that still need strategy.
+func (s *Service) runStrategy(ctx context.Context, direction Direction, tasks []*task, strategy func(*task) attempt) error {
+	var texts []string
+	textCounts := make([]int, len(tasks))
+	for index, task := range tasks {
+		taskTexts := task.startAttempt(strategy)
+		texts, textCounts[index] = append(texts, taskTexts...), len(taskTexts)
+	}
+	if len(texts) == 0 {
+		return nil
+	}
+	translations, err := translateAll(ctx, s.engine, direction, texts)
+	if err != nil {
+		return err
+	}
+	for index, count := range textCounts {
+		if count > 0 {
+			tasks[index].finishAttempt(translations[:count])
+			translations = translations[count:]
+		}
+	}
+	return nil
+}
+
+// translateAll calls engine, and fails unless it returns one translation for each of texts.
+func translateAll(ctx context.Context, engine Engine, direction Direction, texts []string) ([]string, error) {
+	translations, err := engine.TranslateSentences(ctx, direction, texts)
+	if err == nil && len(translations) != len(texts) {
+		return nil, fmt.Errorf("engine returned %d translations for %d texts", len(translations), len(texts))
+	}
+	return translations, err
 }
 
 // assembleSegment returns the translation of planned, and adds its notes and unverified numbers to r.

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"testing/synctest"
+	"time"
 
 	"hamzaban.app/server/internal/textnorm"
 	"hamzaban.app/server/internal/translation"
@@ -93,6 +95,20 @@ func TestTranslateReportsANumberThatNoAttemptKeeps(t *testing.T) {
 	if expected := []string{"45000 تومان"}; !slices.Equal(expected, actual.UnverifiedNumbers) || actual.Text != expectedText {
 		t.Errorf("expected %q with unverified %q, actual %+v", expectedText, expected, actual)
 	}
+}
+
+func TestTranslateAnswersWithTheFirstAttemptWhenARetryWouldTimeOut(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		service := translation.NewService(newSlowEngine(8*time.Second, "Room"))
+		ctx, cancel := context.WithTimeout(t.Context(), 14*time.Second)
+		defer cancel()
+
+		actual, err := service.Translate(ctx, faen, "اتاق 456")
+
+		if expected := []string{"456"}; err != nil || ctx.Err() != nil || !slices.Equal(expected, actual.UnverifiedNumbers) {
+			t.Errorf("expected unverified %q before the deadline, actual %+v with error %v", expected, actual, err)
+		}
+	})
 }
 
 func TestTranslateWrapsTheEnginesError(t *testing.T) {
