@@ -207,7 +207,7 @@ components:
           x-go-type-skip-optional-pointer: true
         unverifiedNumbers:
           type: array
-          description: Numbers of the source that the translation may have changed, for the user to check
+          description: Numbers that the translation may have changed, lost or invented, for the user to check
           items:
             type: string
           x-go-type-skip-optional-pointer: true

@@ -58,7 +58,7 @@ func run(ctx context.Context) error {
 	defer store.Close()
 
 	engine := embedded.New(logger)
-	translator := translation.NewService(selectEngine(engine, settings.TranslationUpstream, logger))
+	translator := translation.NewService(selectEngine(translation.NewWrittenPersianEngine(engine), settings.TranslationUpstream, logger))
 	metrics := newMetricsRegistry(engine)
 	options := api.Options{
 		Translator:         translator,

@@ -36,7 +36,9 @@ type candidate struct {
 	// lost lists the protected spans and terms that text lacks.
 	lost    []string
 	missing []quantity.Quantity
-	penalty int
+	// invented lists the numbers of text that the source lacks.
+	invented []string
+	penalty  int
 }
 
 // strategies lists the ways to present a task to the engine. Each is tried only while the best candidate has a fault,
@@ -145,12 +147,15 @@ func (t *task) finishAttempt(translations []string) {
 	comparison := t.quantities.Compare(decoded, language)
 	penalty += len(lost) + comparison.InventedCount + missingTextPenalty*len(comparison.Missing)
 	if t.best == nil || penalty < t.best.penalty {
-		t.best = &candidate{text: copyFinalMarks(t.source, comparison.Text), lost: lost, missing: comparison.Missing, penalty: penalty}
+		t.best = &candidate{
+			text: copyFinalMarks(t.source, comparison.Text), lost: lost,
+			missing: comparison.Missing, invented: comparison.InventedNumbers, penalty: penalty,
+		}
 	}
 }
 
-// buildTranslation returns the best translation with anything that it lacks added at its end, and the source text of
-// the quantities that could not be verified.
+// buildTranslation returns the best translation with anything that it lacks added at its end, and the numbers that
+// could not be verified: those of the source that it lacks, and those that it invents.
 func (t *task) buildTranslation() (translation string, unverified []string) {
 	additions := t.best.lost
 	for _, missing := range t.best.missing {
@@ -159,8 +164,9 @@ func (t *task) buildTranslation() (translation string, unverified []string) {
 		additions = append(additions, "("+formatted+")")
 		unverified = append(unverified, t.source[missing.Start:missing.End])
 	}
+	unverified = append(unverified, t.best.invented...)
 	if len(additions) == 0 {
-		return t.best.text, nil
+		return t.best.text, unverified
 	}
 	body, marks := cutFinalMarks(t.best.text)
 	return body + " " + strings.Join(additions, " ") + marks, unverified

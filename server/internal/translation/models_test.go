@@ -48,6 +48,8 @@ func TestTranslateWithTheRealModels(t *testing.T) {
 		{"invents no pm", faen, "ساعت ۹:۳۰ می\u200Cآیم.", `9:30\.$`},
 		{"keeps an Iranian month", faen, "۱۲ مرداد به تهران رفتم.", `12 Mordad`},
 		{"keeps the frequency of a dose", enfa, "Take 2.5 mg twice a day.", `2\.5 میلی\x{200C}گرم.*(دو|2) ?بار`},
+		{"keeps a single dose apart from the daily one", faen, "روزی سه بار، هر بار دو قرص بخورید.", `(?i)(two|2) pills (three|3) times a day|each time`},
+		{"keeps a month that has no number", enfa, "The school year begins in Mehr.", `^[^(]*مهر[^(]*$`},
 		{"drops no sentence", faen, "سلام. حال شما چطور است؟ من خوبم. ایستگاه کجاست؟ ممنون.", `^([^.?]+[.?]){5}$`},
 		{"finishes a short sentence", faen, "نمیدونم چی میگی", `^I don't know what you're (saying|talking about)$`},
 		{"translates idioms inside a message", faen, "قابلی نداره. دستت درد نکنه، عالی بود. این چنده؟", `^Don't mention it\. Thank you, .+\. How much is this\?$`},

@@ -24,7 +24,7 @@ type Result struct {
 	Text string
 	// Notes explain the phrases of the source that the phrase table translated.
 	Notes []Note
-	// UnverifiedNumbers lists the numbers of the source that the user must check in Text.
+	// UnverifiedNumbers lists the numbers that the user must check, because Text lacks them or the source does.
 	UnverifiedNumbers []string
 }
 

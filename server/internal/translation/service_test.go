@@ -97,6 +97,20 @@ func TestTranslateReportsANumberThatNoAttemptKeeps(t *testing.T) {
 	}
 }
 
+func TestTranslateReportsANumberThatEveryAttemptInvents(t *testing.T) {
+	for name, source := range map[string]string{"beside a true number": "دو قرص بخورید.", "in a sentence without numbers": "قرص بخورید."} {
+		t.Run(name, func(t *testing.T) {
+			service := translation.NewService(newConstantEngine("Take two pills of 50 mg.", nil))
+
+			actual := mustTranslate(t, service, faen, source)
+
+			if expected := []string{"50 mg"}; !slices.Equal(expected, actual.UnverifiedNumbers) {
+				t.Errorf("expected unverified %q, actual %+v", expected, actual)
+			}
+		})
+	}
+}
+
 func TestTranslateAnswersWithTheFirstAttemptWhenARetryWouldTimeOut(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		service := translation.NewService(newSlowEngine(8*time.Second, "Room"))

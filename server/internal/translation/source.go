@@ -22,7 +22,9 @@ var (
 	// bareHourPattern matches the end of "see you at 8", which the models read as an age.
 	bareHourPattern = regexp.MustCompile(`( at (?:[1-9]|1[0-2]))([.!?]*)$`)
 	// totalPattern matches a seller's "میشه 250 هزار تومن", which the models read as "could be".
-	totalPattern       = regexp.MustCompile(`^(جمعاً? )?می[ \x{200C}]?شه (\d[^؟?]*)$`)
+	totalPattern = regexp.MustCompile(`^(جمعاً? )?می[ \x{200C}]?شه (\d[^؟?]*)$`)
+	// dosePattern matches a prescription's "روزی سه بار، هر بار دو قرص", which the models read as "two pills a day".
+	dosePattern        = regexp.MustCompile(`روزی (\S+ (?:بار|مرتبه|دفعه))،? (هر (?:بار|مرتبه|دفعه))`)
 	prohibitionPattern = regexp.MustCompile(`^no ((?:[a-z]+ing|food|drinks?|alcohol|dogs|pets|cameras|phones|shoes|bicycles|flash)` +
 		`(?: or [a-z]+)?)(?: allowed| permitted)?((?: (?:in|on|at|inside|beyond) [a-z ]+| here)?)([.!]*)$`)
 	attributionPattern = regexp.MustCompile(`^["“]([^"“”]+)([,?!])["”] ([A-Za-z][^"“”]{0,60} (?:said|says|added|asked|replied|wrote))\.$`)
@@ -53,7 +55,8 @@ func (d Direction) isSourceLetter(character rune) bool {
 // prepareSource rewrites a sentence into the form that the models translate best.
 func prepareSource(direction Direction, sentence string) string {
 	if direction == PersianToEnglish {
-		return totalPattern.ReplaceAllString(shortenElongations(sentence), "${1}می\u200Cشود $2")
+		sentence = totalPattern.ReplaceAllString(shortenElongations(sentence), "${1}می\u200Cشود $2")
+		return dosePattern.ReplaceAllString(sentence, "$1 در روز، $2")
 	}
 	sentence = englishRewriter.Replace(shortenElongations(convertCapitals(sentence)))
 	if strings.Contains(sentence, " at ") {

@@ -11,7 +11,9 @@ type Comparison struct {
 	Text string
 	// Missing lists the quantities of the source that Text lacks.
 	Missing []Quantity
-	// InventedCount is the count of the numbers and currencies of Text that the source lacks.
+	// InventedNumbers lists the numbers of Text that the source lacks, as Text writes them.
+	InventedNumbers []string
+	// InventedCount is the count of InventedNumbers and of the currencies of Text that the source lacks.
 	InventedCount int
 }
 
@@ -59,7 +61,7 @@ func (q Quantity) Simplify() Quantity {
 // and the wrong unit, it repairs the unit.
 func (s Sentence) Compare(translation string, language Language) Comparison {
 	required := s.ListRequired()
-	if len(required) == 0 {
+	if len(required) == 0 && !strings.ContainsAny(translation, "0123456789") {
 		return Comparison{Text: translation}
 	}
 	target := Parse(translation)
@@ -69,14 +71,17 @@ func (s Sentence) Compare(translation string, language Language) Comparison {
 	for _, canPair := range []func(source, candidate Quantity) bool{
 		func(source, candidate Quantity) bool { return source.unit == candidate.unit },
 		func(source, candidate Quantity) bool { return s.agreesOnUnit(source, target, candidate) },
-		func(_, candidate Quantity) bool { return candidate.unit != nil && !candidate.isOptional },
+		func(source, candidate Quantity) bool {
+			return candidate.unit != nil && !candidate.isOptional && !s.isMeasureOfAnotherNumber(source, candidate.unit)
+		},
 	} {
 		required = slices.DeleteFunc(required, func(source Quantity) bool {
 			index := slices.IndexFunc(unmatched, func(candidate Quantity) bool {
 				return source.hasValueOf(candidate) && canPair(source, candidate)
 			})
 			if index < 0 {
-				return source.kind == noNumber && target.namesUnit(source.unit)
+				// A month such as مهر is also another word, so the parser does not read it without a number.
+				return source.kind == noNumber && (target.namesUnit(source.unit) || strings.Contains(translation, source.Format(language)))
 			}
 			candidate := unmatched[index]
 			if source.isHarderToCheckAs(candidate) || !s.agreesOnUnit(source, target, candidate) {
@@ -87,7 +92,8 @@ func (s Sentence) Compare(translation string, language Language) Comparison {
 		})
 	}
 	comparison := Comparison{Text: applyEdits(translation, edits), Missing: required}
-	comparison.InventedCount = s.countInventedNumbers(unmatched)
+	comparison.InventedNumbers = s.listInventedNumbers(translation, unmatched)
+	comparison.InventedCount = len(comparison.InventedNumbers)
 	if len(edits) > 0 {
 		target = Parse(comparison.Text)
 	}
@@ -120,9 +126,15 @@ func (s Sentence) agreesOnUnit(source Quantity, target Sentence, candidate Quant
 		return true
 	case nil:
 		// A measure is often spelled in a way that the unit table lacks, so only other kinds count as invented.
-		return s.namesUnit(candidate.unit) || candidate.unit.kind == measure
+		return (s.namesUnit(candidate.unit) || candidate.unit.kind == measure) && !s.isMeasureOfAnotherNumber(source, candidate.unit)
 	}
 	return candidate.unit == nil && (candidate.isRangeStart && target.namesUnit(source.unit) || target.hasDetachedUnit(source.unit))
+}
+
+// isMeasureOfAnotherNumber reports whether source is a bare number and s gives unit to a different one. "2.5 ml twice"
+// must not become "2.5 ml 2 ml", and removing the second unit would not bring the lost word back.
+func (s Sentence) isMeasureOfAnotherNumber(source Quantity, unit *unit) bool {
+	return source.unit == nil && !source.isRangeStart && unit.kind == measure && s.units[unit] && !s.detachedUnits[unit]
 }
 
 // hasDetachedUnit reports whether s names unit without a number, as in "tomorrow morning at 9".
@@ -135,18 +147,18 @@ func (s Sentence) namesUnit(unit *unit) bool {
 	return s.units[unit] || unit.kind == dayPeriod && s.units[night]
 }
 
-// countInventedNumbers counts the numbers in digits among unmatched that no optional quantity of s accounts for.
-func (s Sentence) countInventedNumbers(unmatched []Quantity) int {
-	count := 0
+// listInventedNumbers returns the numbers in digits among unmatched that no optional quantity of s accounts for.
+func (s Sentence) listInventedNumbers(translation string, unmatched []Quantity) []string {
+	var numbers []string
 	for _, candidate := range unmatched {
 		isImplied := slices.ContainsFunc(s.quantities, func(source Quantity) bool {
 			return source.isOptional && source.hasValueOf(candidate)
 		})
 		if candidate.kind != noNumber && (!candidate.isSpelled || candidate.unit.isCurrency()) && !isImplied {
-			count++
+			numbers = append(numbers, translation[candidate.Start:candidate.End])
 		}
 	}
-	return count
+	return numbers
 }
 
 func applyEdits(text string, edits []edit) string {

@@ -108,6 +108,7 @@ func TestCompareReportsAsMissing(t *testing.T) {
 		{"a currency apart from its number", "1990 ریال", "the rials of 1990", "1990 rials"},
 		{"one of two equal numbers", "4 قرص در 4 روز", "4 pills a day", "4"},
 		{"a lost frequency", "2 mg twice a day", "2 mg a day", "2"},
+		{"a frequency that took the unit of the dose", "2.5 ml twice a day", "2.5 ml 2 ml a day", "2"},
 		{"reordered phone groups", "0912 345 6789", "6789 345 0912", "0912 345 6789"},
 	}
 	for _, test := range tests {
