@@ -94,6 +94,10 @@ row:
 group:
 	VPBROADCASTD (SI), Y8
 	VPXOR        Y12, Y8, Y8
+	PREFETCHT0   4096(BX) // A single row streams its weights from the L3 cache or from memory.
+	PREFETCHT0   4160(BX)
+	PREFETCHT0   4224(BX)
+	PREFETCHT0   4288(BX)
 	DOT(0(BX), Y8, Y0)
 	DOT(32(BX), Y8, Y1)
 	DOT(64(BX), Y8, Y2)
