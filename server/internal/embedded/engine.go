@@ -17,9 +17,9 @@ import (
 	"hamzaban.app/server/internal/translation"
 )
 
-// queueTokensPerWorker sizes the queue to about a second of work. A text waits in it once for each attempt, and under
+// queueTokensPerWorker sizes the queue to under two seconds of work. A text waits in it once for each attempt, and under
 // overload the server spends much of its time on refusals, so a longer queue lets requests time out.
-const queueTokensPerWorker = 8_000
+const queueTokensPerWorker = 12_000
 
 // gcPercent replaces Go's default of 100, which would let garbage grow as large as the models. They hold
 // almost no pointers, so the additional collections cost little.

@@ -1,4 +1,9 @@
-import { type ReactElement, useState } from "react";
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 
 import { ReviewButton } from "@/src/lib/components/review/review-button";
@@ -23,6 +28,12 @@ export default function SavedScreen(): ReactElement {
   });
   const changeFilter = (changes: Partial<SavedFilter>): void =>
     setFilter({ ...filter, ...changes });
+  const resetFilter = useCallback(
+    () => setFilter((current) => ({ ...current, kind: "all", query: "" })),
+    [],
+  );
+  // A keystroke shows at once; the rows follow, and a later keystroke can interrupt them.
+  const listFilter = useDeferredValue(filter);
 
   return (
     <Screen
@@ -50,10 +61,7 @@ export default function SavedScreen(): ReactElement {
         hasEntries={hasEntries}
         onChange={changeFilter}
       />
-      <EntryList
-        filter={filter}
-        onResetFilter={() => changeFilter({ kind: "all", query: "" })}
-      />
+      <EntryList filter={listFilter} onResetFilter={resetFilter} />
     </Screen>
   );
 }

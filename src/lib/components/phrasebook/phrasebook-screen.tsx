@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -71,11 +71,12 @@ export function PhrasebookScreen({
 }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const isSearching = query.trim() !== "";
+  const listQuery = useDeferredValue(query);
+  const isSearching = listQuery.trim() !== "";
   const phrases = useMemo(() => {
-    if (isSearching) return searchPhrases(query);
+    if (isSearching) return searchPhrases(listQuery);
     return topic ? getTopicPhrases(topic) : null;
-  }, [isSearching, query, topic]);
+  }, [isSearching, listQuery, topic]);
 
   return (
     <Screen

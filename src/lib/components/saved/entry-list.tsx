@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -71,7 +71,9 @@ function EmptyList({ filter, onResetFilter }: EntryListProps): ReactElement {
   );
 }
 
-export function EntryList(props: EntryListProps): ReactElement {
+export const EntryList = memo(function EntryList(
+  props: EntryListProps,
+): ReactElement {
   const { filter } = props;
   const { formatDay } = useDateFormat();
   const entries = useStoreState("saved", (state) => state.entries);
@@ -104,7 +106,7 @@ export function EntryList(props: EntryListProps): ReactElement {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.md },
