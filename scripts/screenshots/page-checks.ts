@@ -40,12 +40,15 @@ export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
     }
     function scaleAll() {
       for (const element of document.querySelectorAll('[style*="font-size"]')) {
-        const { style } = element;
-        if (scaledElements.get(element) === style.fontSize) continue;
         const scale = Math.min(${fontScale}, getMaximumScale(element));
-        style.fontSize = parseFloat(style.fontSize) * scale + "px";
-        if (style.lineHeight) style.lineHeight = parseFloat(style.lineHeight) * scale + "px";
-        scaledElements.set(element, style.fontSize);
+        const scaledValues = scaledElements.get(element) ?? {};
+        scaledElements.set(element, scaledValues);
+        for (const property of ["fontSize", "lineHeight"]) {
+          const value = element.style[property];
+          if (!value || value === scaledValues[property]) continue;
+          element.style[property] = parseFloat(value) * scale + "px";
+          scaledValues[property] = element.style[property];
+        }
       }
     }
     scaleAll();

@@ -161,7 +161,7 @@ test("storage that fails at launch shows the cause, and Retry starts the app", a
 test("a package's licence text opens from the list", async () => {
   await launchApp(createFakeServices(), "/licenses");
 
-  await pressControl(licenses.packages[0]?.name ?? "");
+  await pressControl(new RegExp(licenses.packages[0]?.name ?? ""));
 
   expect(screen.getByText(/Copyright/i)).toBeOnTheScreen();
 });

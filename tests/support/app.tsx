@@ -7,6 +7,7 @@ import {
   type FakeServices,
 } from "@/dev/fakes/fake-services";
 import { ServicesContext } from "@/src/lib/hooks/use-services";
+import { createServicesWith } from "@/tests/support/services";
 
 /** Lets pending promises finish and advances the fake clock. */
 export async function advanceTime(milliseconds = 50): Promise<void> {
@@ -25,6 +26,12 @@ export async function launchApp(
   await advanceTime();
   await advanceTime();
   return services;
+}
+
+export async function launchInPersianDirection(): Promise<FakeServices> {
+  return launchApp(
+    await createServicesWith({ settings: { defaultDirection: "fa-en" } }),
+  );
 }
 
 export async function restartApp(

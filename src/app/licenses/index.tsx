@@ -9,6 +9,7 @@ import { SectionHeading } from "@/src/lib/components/section-heading";
 import { ActionRow } from "@/src/lib/components/settings/setting-rows";
 import { TopicCard } from "@/src/lib/components/settings/topic-card";
 import { loadLicenses } from "@/src/lib/licenses";
+import { isolateLeftToRight } from "@/src/lib/text/direction";
 import { SPACING } from "@/src/lib/theme";
 
 export default function LicensesScreen(): ReactElement {
@@ -32,7 +33,7 @@ export default function LicensesScreen(): ReactElement {
             <ActionRow
               hasDisclosure
               icon="file"
-              label={name}
+              label={isolateLeftToRight(name)}
               description={license}
               onPress={() =>
                 router.push({ pathname: "/licenses/[name]", params: { name } })

@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { StarMark } from "@/src/lib/components/star-mark";
 import { SPACING } from "@/src/lib/theme";
+
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps extends PropsWithChildren {
   message: string;
@@ -16,9 +18,10 @@ export function EmptyState({
   detail,
   children,
 }: EmptyStateProps): ReactElement {
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <StarMark />
+      <StarMark size={isWindowShort ? 64 : 120} />
       <View style={styles.texts}>
         <AppText size="subtitle" align="center">
           {message}

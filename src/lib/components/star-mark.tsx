@@ -20,7 +20,7 @@ function EightPointedStar({ side, cornerRadius }: StarProps): ReactElement {
 }
 
 /** The app's mark: the eight-pointed star of Persian tilework. */
-export function StarMark({ size = 120 }: { size?: number }): ReactElement {
+export function StarMark({ size }: { size: number }): ReactElement {
   const colors = useColors();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-60 -60 120 120">

@@ -21,6 +21,11 @@ export function getStartSide(language: Language): "left" | "right" {
   return language === "fa" ? "right" : "left";
 }
 
+/** Keeps a name or number in its own order inside a right-to-left line. For display only. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
 /**
  * Android takes a paragraph's direction from its first strong character, so a
  * Persian sentence that starts with "Wi-Fi" needs a leading mark. The groups of
@@ -29,7 +34,7 @@ export function getStartSide(language: Language): "left" | "right" {
  */
 export function addDirectionMarks(text: string, language: Language): string {
   const isolatedText =
-    language === "fa" ? text.replace(GROUPED_NUMBER, "\u2066$&\u2069") : text;
+    language === "fa" ? text.replace(GROUPED_NUMBER, isolateLeftToRight) : text;
   return isolatedText.replace(
     AMBIGUOUS_PARAGRAPH_STARTS[language],
     DIRECTION_MARKS[language],

@@ -75,8 +75,10 @@ export function Output({ onReply }: OutputProps): ReactElement | null {
     case "needsConnection":
       return (
         <Card isPadded role="alert" style={styles.connectionCard}>
-          <Icon name="offline" size={32} />
-          <AppText align="center">{t("offline.needsConnection")}</AppText>
+          <Icon name="offline" />
+          <AppText style={styles.connectionText}>
+            {t("offline.needsConnection")}
+          </AppText>
         </Card>
       );
     case "done":
@@ -85,7 +87,12 @@ export function Output({ onReply }: OutputProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  connectionCard: { alignItems: "center", paddingVertical: SPACING.xl },
+  connectionCard: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+  },
+  connectionText: { flex: 1 },
   chatActions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,6 +8,7 @@ import { InputToolbar } from "@/src/lib/components/input-toolbar";
 import { TextField } from "@/src/lib/components/text-field";
 import { useInterfaceLanguage } from "@/src/lib/hooks/use-appearance";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
+import { detectLanguage } from "@/src/lib/text/language";
 import { countCodePoints } from "@/src/lib/text/length";
 import { SPACING } from "@/src/lib/theme";
 
@@ -39,7 +40,9 @@ function SourceInput({ inputRef }: SourceCardProps): ReactElement {
       multiline
       label={t("translate.input")}
       placeholder={t(`translate.placeholder.${sourceLang}`)}
-      language={text === "" ? interfaceLanguage : sourceLang}
+      language={
+        text === "" ? interfaceLanguage : (detectLanguage(text) ?? sourceLang)
+      }
       size={text.length > MAX_LENGTH_FOR_LARGE_TYPE ? "subtitle" : "title"}
       value={text}
       onChangeText={editText}
