@@ -38,10 +38,11 @@ func startDatabaseProxy(t *testing.T, databaseURL string, isUp *atomic.Bool) str
 			destination.Write(buffer[:count])
 		}
 	}
+	network, address := pgconn.NetworkAddress(config.Host, config.Port)
 	listener := listenOnLoopback(t)
 	go func() {
 		for downstream, err := listener.Accept(); err == nil; downstream, err = listener.Accept() {
-			upstream, err := net.Dial(pgconn.NetworkAddress(config.Host, config.Port))
+			upstream, err := net.Dial(network, address)
 			if err != nil {
 				downstream.Close()
 				continue
