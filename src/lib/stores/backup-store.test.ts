@@ -162,3 +162,16 @@ test("a restore that runs out of space applies nothing", async () => {
 
   expect(services.storage.values).toEqual(expected);
 });
+
+test("a backup made while a conversation's entry is unreadable restores the other entries", async () => {
+  const source = await createServicesWith(DATA);
+  await source.storage.setMany([["entry:talk", "{"]]);
+  await (await launchStores(source)).backup.getState().exportBackup();
+
+  const { saved } = await restoreBackup(
+    await createServicesWith(),
+    source.shareSheet.sharedFiles[0]?.content ?? "",
+  );
+
+  expect(saved.getState().entries.map(({ id }) => id)).toEqual(["text"]);
+});

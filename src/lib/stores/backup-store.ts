@@ -45,9 +45,11 @@ export function createBackupStore({
 
   async function exportBackup(): Promise<void> {
     const now = services.getCurrentTime();
+    const { entries, turns } = await loadAllRecords();
     const backup = {
       settings: settings.getState().settings,
-      ...(await loadAllRecords()),
+      // Omits the turns of an unreadable entry, for which `parseBackup` would reject the whole file.
+      ...attachTurns(entries, turns),
     };
     await services.shareSheet.shareFile({
       name: `hamzaban-backup-${now.toISOString().slice(0, 10)}.json`,
