@@ -157,3 +157,18 @@ test("saving an entry writes as many bytes with 1,000 entries as with one", asyn
 
   expect(await countBytesOfOneSave(1000)).toBe(await countBytesOfOneSave(1));
 });
+
+test("a lookup without a translation keeps the saved word's translation", async () => {
+  const word = createEntry({ id: "0", kind: "dictionary", isFavorite: true });
+  const { saved } = await launchStores(
+    await createServicesWith({ entries: [word] }),
+  );
+
+  await saved.getState().recordEntry({
+    ...createDraft(word.sourceText),
+    kind: "dictionary",
+    targetText: "",
+  });
+
+  expect(saved.getState().entries[0]?.targetText).toBe(word.targetText);
+});

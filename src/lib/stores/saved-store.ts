@@ -141,6 +141,8 @@ export function createSavedStore({
         ...draft,
         id: existing?.id ?? services.createId(),
         targetLang: getOtherLanguage(draft.sourceLang),
+        // A dictionary draft has an empty `targetText` when the request for its translation failed.
+        targetText: draft.targetText || (existing?.targetText ?? ""),
         isFavorite: existing?.isFavorite ?? false,
         review: existing?.review,
         createdAt: existing?.createdAt ?? now,
