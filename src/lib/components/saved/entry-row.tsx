@@ -12,6 +12,7 @@ import {
   EntrySummary,
   getSnippet,
 } from "@/src/lib/components/saved/entry-summary";
+import { SwipeAction } from "@/src/lib/components/saved/swipe-action";
 import { StarButton } from "@/src/lib/components/star-button";
 import { TouchTarget } from "@/src/lib/components/touch-target";
 import type { TranslationEntry } from "@/src/lib/data/records";
@@ -44,26 +45,26 @@ export const EntryRow = memo(function EntryRow({
   const starLabel = t(entry.isFavorite ? "common.unstar" : "common.star");
 
   const renderDeleteAction = (): ReactElement => (
-    <TouchTarget
+    <SwipeAction
       label={t("common.delete")}
-      style={[styles.swipeAction, { backgroundColor: colors.error }]}
+      fill="error"
       onPress={() => void deleteEntry(entry.id)}
     >
       <Icon name="delete" color="onError" />
-    </TouchTarget>
+    </SwipeAction>
   );
   const renderStarAction = (): ReactElement => (
-    <TouchTarget
+    <SwipeAction
       aria-hidden
       label={starLabel}
-      style={[styles.swipeAction, { backgroundColor: colors.favorite }]}
+      fill="favorite"
       onPress={() => {
         swipeableRef.current?.close();
         void toggleFavorite(entry.id);
       }}
     >
       <Icon name={entry.isFavorite ? "star" : "starFilled"} color="surface" />
-    </TouchTarget>
+    </SwipeAction>
   );
   const isRtl = direction === "rtl";
 
@@ -127,5 +128,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   summary: { flex: 1, gap: 2, padding: SPACING.md },
-  swipeAction: { width: 80, alignItems: "center", justifyContent: "center" },
 });
