@@ -61,6 +61,15 @@ test("a share on a cold start prefills Import and sends nothing", async () => {
   expect(services.api.requests).toEqual([]);
 });
 
+test("a share whose launch URL the router missed still prefills Import", async () => {
+  const services = createFakeServices();
+  services.incomingShares.pendingText = MESSAGE;
+
+  await launchApp(services);
+
+  expect(getMessage()).toBe(MESSAGE);
+});
+
 test("a share on a warm start prefills Import and sends nothing", async () => {
   const services = await launchApp();
   await openTab("Settings");

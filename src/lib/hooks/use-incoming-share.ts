@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 
 import { useServices } from "@/src/lib/hooks/use-services";
@@ -19,4 +19,22 @@ export function useIncomingShare(): void {
       link ? decodeLinkText(link) : incomingShares.takeSharedText(),
     );
   }, [delivery, link, incomingShares, receiveSharedText]);
+}
+
+/**
+ * Opens a share whose URL the router missed: on Android it waits only 150 ms
+ * for the launch URL, which a slow cold start can exceed.
+ */
+export function useMissedShare(): void {
+  const launchPathname = useRef(usePathname());
+  const { incomingShares } = useServices();
+  const { receiveSharedText } = useStoreActions("importer");
+
+  useEffect(() => {
+    if (launchPathname.current !== "/") return;
+    const text = incomingShares.takeSharedText();
+    if (text === null) return;
+    receiveSharedText(text);
+    router.push("/import");
+  }, [incomingShares, receiveSharedText]);
 }
