@@ -18,6 +18,8 @@ type task struct {
 	direction  Direction
 	source     string
 	quantities quantity.Sentence
+	// literals lists the parts of source that a translation must have unchanged.
+	literals []placeholder.Substitution
 	// best is the least faulty translation so far, or nil before the first.
 	best *candidate
 	// attempts lists the attempts made, so that none is made twice.
@@ -33,7 +35,7 @@ type attempt struct {
 // candidate is a checked translation of a task.
 type candidate struct {
 	text string
-	// lost lists the protected spans and terms that text lacks.
+	// lost lists the protected spans, terms and literals that text lacks.
 	lost    []string
 	missing []quantity.Quantity
 	// invented lists the numbers of text that the source lacks.
@@ -52,7 +54,7 @@ var strategies = []func(*task) attempt{
 }
 
 func newTask(direction Direction, source string) *task {
-	return &task{direction: direction, source: source, quantities: quantity.Parse(source)}
+	return &task{direction: direction, source: source, quantities: quantity.Parse(source), literals: findLiterals(direction, source)}
 }
 
 // encodePlain protects only phone numbers, which the models reorder, and writes times such as "half past 8" in digits.
@@ -95,9 +97,15 @@ const (
 	protect
 )
 
-// encode applies treatment to the selected quantities, and the glossary to the other words.
+// encode applies treatment to the selected quantities, and the glossary to the other words. It protects the literals
+// that the best candidate lacks.
 func (t *task) encode(selected []quantity.Quantity, treatment treatment) attempt {
 	var substitutions []placeholder.Substitution
+	for _, literal := range t.literals {
+		if t.best != nil && slices.Contains(t.best.lost, literal.Text) {
+			substitutions = append(substitutions, literal)
+		}
+	}
 	for _, current := range t.quantities.ListRequired() {
 		substitution := placeholder.Substitution{Start: current.Start, End: current.End}
 		switch isSelected := slices.Contains(selected, current); {
@@ -145,6 +153,11 @@ func (t *task) finishAttempt(translations []string) {
 	}
 	decoded, lost := current.codes.Decode(joinClauses(clauses))
 	comparison := t.quantities.Compare(decoded, language)
+	for _, literal := range t.literals {
+		if !strings.Contains(decoded, literal.Text) {
+			lost = appendUnique(lost, literal.Text)
+		}
+	}
 	penalty += len(lost) + comparison.InventedCount + missingTextPenalty*len(comparison.Missing)
 	if t.best == nil || penalty < t.best.penalty {
 		t.best = &candidate{

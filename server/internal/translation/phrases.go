@@ -20,6 +20,10 @@ const (
 var (
 	// subordinators make the idiom after them part of a longer clause.
 	subordinators = wordset.New(`که اگر اگه تا وقتی`)
+	// wishWords do the same from up to two words away: "مواظب باش دستت درد نکنه" is literal.
+	wishWords = wordset.New(`امیدوارم امیدواریم مواظب مراقب`)
+	// complementVerbs end an idiom that the words after it complete: "حوصله ندارم برم".
+	complementVerbs = wordset.New(`ندارم نمیاد نمیاید`)
 	// intensifiers before an idiom belong to it.
 	intensifiers = wordset.New(`خیلی واقعا واقعاً`)
 	// openers are often typed before a phrase without a comma.
@@ -146,7 +150,10 @@ func (t phraseTable) splitSentence(direction Direction, sentence string) []piece
 	var pieces []piece
 	clauses := segment.SplitClauses(sentence)
 	for index, clause := range clauses {
-		phrase := t.findPhrase(direction, clause)
+		var phrase *phraseEntry
+		if len(clauses) > 1 { // A single clause is the sentence, which did not match.
+			phrase = t.findPhrase(direction, clause)
+		}
 		isLastClause := index == len(clauses)-1 && strings.Contains(clause, " ")
 		switch {
 		case phrase != nil && (phrase.note != nil || isLastClause):
@@ -189,11 +196,14 @@ func (t phraseTable) appendPersianClause(pieces []piece, clause string) []piece 
 		for start := first; start < end-1; start++ {
 			phrase := t[phraseKey{PersianToEnglish, strings.Join(keys[start-first:], ""), false}]
 			if phrase == nil || phrase.note == nil || isQuestion(clause) && end == len(words) ||
-				start > 0 && subordinators[strings.TrimSpace(words[start-1])] {
+				continuesClause(words[:start]) || end < len(words) && complementVerbs[keys[len(keys)-1]] {
 				continue
 			}
 			for start > unmatchedStart && intensifiers[strings.TrimSpace(words[start-1])] {
 				start--
+			}
+			if start == 1 && words[0] == "من " { // The idiom's verb repeats this subject.
+				start = 0
 			}
 			pieces = appendUnmatched(pieces, strings.Join(words[unmatchedStart:start], ""))
 			pieces = append(pieces, piece{strings.Join(words[start:end], ""), phrase})
@@ -202,6 +212,16 @@ func (t phraseTable) appendPersianClause(pieces []piece, clause string) []piece 
 		}
 	}
 	return appendUnmatched(pieces, strings.Join(words[unmatchedStart:], ""))
+}
+
+// continuesClause reports whether an idiom after words would be part of their clause, as in "مرغ و گوشت نمیخورم".
+func continuesClause(words []string) bool {
+	var previous, beforePrevious string
+	for _, word := range words {
+		previous, beforePrevious = strings.TrimSpace(word), previous
+	}
+	joinsNouns := (previous == "و" || previous == "یا") && beforePrevious != "" && !persian.IsLikelyVerb(beforePrevious)
+	return joinsNouns || subordinators[previous] || wishWords[previous] || wishWords[beforePrevious]
 }
 
 func appendUnmatched(pieces []piece, text string) []piece {

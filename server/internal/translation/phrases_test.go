@@ -10,6 +10,8 @@ import (
 
 var testPhrases = []translation.Phrase{
 	{English: []string{"Thank you"}, Written: "دست شما درد نکند", Spoken: "دستت درد نکنه", Match: "fa", NoteEnglish: "Thanks for a favor.", NotePersian: "تشکر"},
+	{English: []string{"I don't eat meat"}, Written: "گوشت نمیخورم", Match: "both", NoteEnglish: "Excludes poultry."},
+	{English: []string{"I'm not in the mood"}, Written: "حوصله ندارم", Match: "both", NoteEnglish: "Informal."},
 	{English: []string{"How much is this?"}, Written: "قیمت این چقدر است؟", Spoken: "این چنده؟", Match: "both"},
 	{English: []string{"Is it open?"}, Written: "باز است؟", Spoken: "بازه؟", Match: "both"},
 	{English: []string{"No entry", "Do not enter"}, Written: "ورود ممنوع", Spoken: "ورود ممنوع", Match: "both"},
@@ -36,6 +38,11 @@ func TestPhraseTable(t *testing.T) {
 		{"matches an idiom as a clause", faen, "دستت درد نکنه، عالی بود.", "Thank you, Engine."},
 		{"matches an idiom without punctuation around it", faen, "آقا واقعا دستت درد نکنه عالی بود", "Engine, thank you, Engine"},
 		{"does not match an idiom in a subordinate clause", faen, "مواظب باش که دستت درد نکنه", "Engine"},
+		{"does not match an idiom inside a wish", faen, "مواظب باش دستت درد نکنه", "Engine"},
+		{"does not cut an idiom from a list of nouns", faen, "مرغ و گوشت نمیخورم", "Engine"},
+		{"matches an idiom after a verb and a conjunction", faen, "عالی بود و دستت درد نکنه", "Engine, thank you"},
+		{"does not cut an idiom from its complement", faen, "حوصله ندارم برم بیرون", "Engine"},
+		{"matches an idiom with its pronoun", faen, "من حوصله ندارم", "I'm not in the mood"},
 		{"does not match part of a clause", enfa, "I don't know the way", "Engine"},
 		{"does not turn a statement into a question", faen, "باز است", "Engine"},
 		{"does not match a Persian-only row from English", enfa, "Thank you", "Engine"},

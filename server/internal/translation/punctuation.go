@@ -82,8 +82,9 @@ func polishSentence(direction Direction, sentence string) string {
 		return persian.LocalizePunctuation(persian.StandardizeSpelling(sentence))
 	}
 	sentence = englishPunctuation.Replace(sentence)
-	// A word such as iPhone keeps its first letter.
-	if len(sentence) > 1 && 'A' <= sentence[1] && sentence[1] <= 'Z' {
+	// A word such as iPhone or hello123 keeps its first letter.
+	firstWord, _, _ := strings.Cut(sentence, " ")
+	if len(sentence) > 1 && 'A' <= sentence[1] && sentence[1] <= 'Z' || hasPrefixedDigit(firstWord) {
 		return sentence
 	}
 	return capitalize(sentence)

@@ -70,6 +70,11 @@ func TestTranslateRewritesTheSourceForTheEngine(t *testing.T) {
 		{"Persian letters repeated for emphasis", faen, "سلاااام", "سلام"},
 		{"a time in words", faen, "ساعت هشت و نیم", "ساعت 8:30"},
 		{"an hour without o'clock", enfa, "See you at 8!", "See you at 8 o'clock!"},
+		{"a label in a sign", enfa, "GATE A HAS A LIFT", "Gate A has a lift"},
+		{"alternate days in English", enfa, "Run every other day", "Run every two days"},
+		{"alternate days in Persian", faen, "یک روز در میان بخورید", "هر دو روز یک بار بخورید"},
+		{"nothing in a day among people", faen, "یک روز در میان مردم", "یک روز در میان مردم"},
+		{"the strength of a pill", faen, "قرص ۵۰۰ را بخورید", "قرص (500) را بخورید"},
 		{"a phone number", enfa, "Call 0912 345 6789", "Call ZX1"},
 	}
 	for _, test := range tests {

@@ -32,6 +32,8 @@ func TestProtect(t *testing.T) {
 		{"keeps an emoji sequence whole", "a👨\u200D👩\u200D👧 b 🇮🇷 1\uFE0F\u20E3", []string{"👨\u200D👩\u200D👧", "🇮🇷", "1\uFE0F\u20E3"}},
 		{"separates an emoji from a URL", "http://a.org🎉", []string{"http://a.org", "🎉"}},
 		{"finds emoticons and markup", "Use &amp; and <b> :)", []string{"&amp;", "<b>", ":)"}},
+		{"finds the attribute of a tag", `<a href="https://a.org">Go</a>`, []string{`href="https://a.org">`, "</a>"}},
+		{"finds names with an underscore", "Tehran_2024, my_notes.pdf, _not_", []string{"Tehran_2024", "my_notes.pdf"}},
 		{"protects a user's character from the markers' plane", "a \U000F0000", []string{"\U000F0000"}},
 		{"ignores ordinary punctuation", "Room #12 at 9:30, e.g. C# or 3<4.", nil},
 	}

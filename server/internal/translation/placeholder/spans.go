@@ -26,7 +26,9 @@ var spanPattern = regexp.MustCompile(strings.Join([]string{
 	`\B@\pL[\pL\pN_\x{200C}]*`,
 	`\B#[\pN_]*\pL[\pL\pN\p{Mn}_\x{200C}]*`,
 	`</?[A-Za-z][A-Za-z0-9]*/?>`,
+	`[a-z-]+="[^"]*"/?>?`, // an attribute of a tag
 	`&#?\w+;`,
+	`[A-Za-z0-9]+(?:_+[A-Za-z0-9]+)+(?:\.[a-z0-9]{2,4}\b)?`, // a user name, a password or a file name
 }, "|"))
 
 var emoticons = wordset.New(`:) :-) :)) :))) :( :-( :(( ;) ;-) :D :-D :P :p :* :| :/ <3 ^_^ ^^ -_-`)
@@ -53,7 +55,8 @@ var emojiRanges = &unicode.RangeTable{
 	LatinOffset: 1,
 }
 
-// Protect replaces each URL, e-mail address, mention, hashtag, markup tag and run of emoji in text with a marker.
+// Protect replaces each URL, e-mail address, mention, hashtag, markup tag, name with an underscore and run of emoji
+// in text with a marker.
 func (t *Table) Protect(text string) string {
 	var protected strings.Builder
 	protected.Grow(len(text))
@@ -75,7 +78,7 @@ func (t *Table) protectWord(word string) string {
 		return t.add(word, emojiKind)
 	}
 	// This test keeps the regular expression, which is slow, away from ordinary words.
-	if !strings.ContainsAny(strings.TrimRight(word, ".:"), "@#.:<&") {
+	if !strings.ContainsAny(strings.TrimRight(word, ".:"), "@#.:<&_=") {
 		return word
 	}
 	var protected strings.Builder

@@ -126,7 +126,7 @@ func (p *parser) readScaledGroup(index int, isPrice bool) (group amount, next in
 		}
 	}
 	scale, ok := scaleWords[word]
-	if !ok || group.isOrdinal {
+	if isPlural := p.getText(next+1) == "ها"; !ok || group.isOrdinal || isPlural {
 		return group, next
 	}
 	if next == index {

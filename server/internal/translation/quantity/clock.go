@@ -36,6 +36,9 @@ func (p *parser) readClock(index int) (clock string, next int) {
 			return formatClock(hour, prefix.minutes), end
 		}
 	}
+	if clock, end := p.readMinutesBeforeHour(index); end > index {
+		return clock, end
+	}
 	hour, end := p.readHour(index)
 	if hour == 0 {
 		return "", index
@@ -48,6 +51,33 @@ func (p *parser) readClock(index int) (clock string, next int) {
 		return "", index
 	}
 	return formatClock(hour, minutes), end
+}
+
+// readMinutesBeforeHour reads "twenty past seven", "at ten to six" and "ساعت ده دقیقه به شش".
+func (p *parser) readMinutesBeforeHour(index int) (clock string, next int) {
+	group, end := p.readGroup(index)
+	minutes := int(group.value)
+	if minutes == 0 || minutes > 25 || minutes%5 != 0 || group.isOrdinal {
+		return "", index
+	}
+	hasMinuteWord := p.getText(end) == "minutes" || p.getText(end) == "دقیقه"
+	if hasMinuteWord {
+		end++
+	}
+	hour, next := p.readHour(end + 1)
+	if form, _ := p.readUnit(next); hour == 0 || form.unit != nil && form.unit.kind != dayPeriod {
+		return "", index
+	}
+	switch p.getText(end) {
+	case "past":
+		return formatClock(hour, minutes), next
+	case "to", "به":
+		// "At five to ten" and "at 10 to 6" can be ranges.
+		if p.followsClockWord(index) && (hasMinuteWord || minutes > hour && !p.getToken(index).hasDigits()) {
+			return formatClock(hour, -minutes), next
+		}
+	}
+	return "", index
 }
 
 // readHour returns 0 unless the token at index is an hour.

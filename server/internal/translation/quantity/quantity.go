@@ -32,6 +32,10 @@ var (
 	ordinalSuffixes = wordset.New(`st nd rd th ام م`)
 	rangeWords      = wordset.New(`- – to or and تا یا الی و`)
 	minusSigns      = wordset.New(`- − minus منفی منهای`)
+	// vagueCounts make the hundred or the scale after them no number: "a few thousand" is not 1,000.
+	vagueCounts = wordset.New(`few several many hundred چند چندین چندصد دهها صدها هزاران صد`)
+	// doseNouns make the "half" before them a quantity that a translation must keep.
+	doseNouns = wordset.New(`tablet pill capsule teaspoon tablespoon spoon dose قرص کپسول قاشق پیمانه آمپول دوز`)
 	// compoundHeads form a word that is no quantity with a Persian number before them: سه شنبه is Tuesday.
 	compoundHeads = wordset.New(`شنبه باره راه چرخه چندان جانبه طرفه گانه قلو`)
 )
@@ -133,7 +137,8 @@ func (p *parser) readQuantity(index int, firstUnit *unit, afterUnit int) (quanti
 	word := p.getText(start)
 	isAmbiguous := isOneWord && ambiguousNumbers[word] && quantity.unit == nil && !p.followsClockWord(start)
 	isIdiom := isOneWord && (compoundHeads[p.getText(next)] || p.getText(start-1) == "هر" && word == "دو")
-	quantity.isOptional = isAmbiguous || isIdiom || isOneWord && impliedNumbers[word] ||
+	isHalfDose := quantity.amount.value == 0.5 && (doseNouns[p.getText(next)] || p.getText(next) == "a" && doseNouns[p.getText(next+1)])
+	quantity.isOptional = isAmbiguous || isIdiom || isOneWord && impliedNumbers[word] && !isHalfDose ||
 		quantity.amount.isOrdinal && !quantity.unit.isMonth()
 	// "دو ساعت و نیم" is "two and a half hours".
 	if quantity.kind == amountNumber && (p.skipHalf(next) > next || p.skipHalf(next+1) > next+1) {
@@ -188,7 +193,7 @@ func (p *parser) attachUnit(quantity *Quantity, start, end int) (next int) {
 
 func (p *parser) readNumber(index int, isPrice bool) (quantity Quantity, next int) {
 	first := p.getToken(index)
-	if _, isWord := numberWords[first.text]; !isWord && !first.hasDigits() && !p.canStartNumber(first.text) {
+	if _, isWord := numberWords[first.text]; !isWord && !first.hasDigits() && !p.canStartNumber(first.text) || p.isVagueScale(index) {
 		return Quantity{}, index
 	}
 	if value, end := p.readPhone(index); end > index && !isPrice {
@@ -205,7 +210,11 @@ func (p *parser) readNumber(index int, isPrice bool) (quantity Quantity, next in
 	amount, next := p.readAmount(start, isPrice)
 	if next == start {
 		if first.hasDigits() {
-			return Quantity{kind: literalNumber, value: first.text, digits: first.text}, index + 1
+			quantity = Quantity{kind: literalNumber, value: first.text, digits: first.text}
+			if first.text == "1/2" {
+				quantity.alternateValue = "0.5"
+			}
+			return quantity, index + 1
 		}
 		return Quantity{}, index
 	}
@@ -220,6 +229,17 @@ func (p *parser) readNumber(index int, isPrice bool) (quantity Quantity, next in
 
 func (p *parser) canStartNumber(word string) bool {
 	return word == "+" || word == "(" || word == "quarter" || minusSigns[word] || scaleWords[word].value > 0
+}
+
+// isVagueScale reports whether the token at index is a scale whose count has no exact value, as in "several million"
+// and "2,5 million".
+func (p *parser) isVagueScale(index int) bool {
+	word, previous := p.getText(index), p.getToken(index-1)
+	isVague := vagueCounts[previous.text] || previous.text == "ها" && vagueCounts[p.getText(index-2)+"ها"]
+	if scaleWords[word].value > 0 {
+		return isVague || previous.hasDigits()
+	}
+	return isVague && numberWords[word].value == 100
 }
 
 // isMinusSign tells the sign in "-5 degrees" from the hyphen in "5-10", "COVID-19" and "1 - 0".

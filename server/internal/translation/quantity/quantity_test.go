@@ -20,12 +20,41 @@ func TestNormalizeDigits(t *testing.T) {
 		{"converts digits and separators", "۲۵۰٬۰۰۰ و ٢٫٥", "250,000 و 2.5"},
 		{"reads periods, slashes and commas between thousands", "۲۵۰.۰۰۰ و ۱/۵۰۰/۰۰۰ و ۱۲،۵۰۰ و ۱۲.۵۰۰ تومان", "250,000 و 1,500,000 و 12,500 و 12,500 تومان"},
 		{"reads a slash before a unit as a decimal point", "۲/۵ میلی\u200Cگرم", "2.5 میلی\u200Cگرم"},
-		{"keeps a common fraction", "۱/۲ لیتر", "1/2 لیتر"},
+		{"reads a slash after a zero as a decimal point", "۰/۲۵ قرص", "0.25 قرص"},
+		{"reads a slash before a scale or a percentage as a decimal point", "۱/۲ میلیون و ۳/۴ درصد", "1.2 میلیون و 3.4 درصد"},
+		{"separates a fraction character from its whole number", "۱½ و ¼", "1 1/2 و 1/4"},
+		{"moves the sign of a temperature before it", "دما ۵- درجه و ۱۰-۱۵ درجه", "دما -5 درجه و 10-15 درجه"},
+		{"keeps a common fraction", "۱/۲ لیتر و ۱/۲ میلی لیتر", "1/2 لیتر و 1/2 میلی لیتر"},
 		{"keeps dates, decimals and IP addresses", "۱۴۰۳/۰۵/۱۲ و 3.141 و 192.168.100.200", "1403/05/12 و 3.141 و 192.168.100.200"},
 	}
 	for _, test := range tests {
 		t.Run(test.name, func(t *testing.T) {
 			if actual := quantity.NormalizeDigits(test.text, quantity.Persian); actual != test.expected {
+				t.Errorf("expected %q, actual %q", test.expected, actual)
+			}
+		})
+	}
+}
+
+func TestNormalizeDigitsAddsTheZeroOfAnEnglishDecimal(t *testing.T) {
+	const expected = "0.5 ml for $0.99, or 1.5 ml...2"
+
+	if actual := quantity.NormalizeDigits(".5 ml for $.99, or 1.5 ml...2", quantity.English); actual != expected {
+		t.Errorf("expected %q, actual %q", expected, actual)
+	}
+}
+
+func TestNormalizeNumberWords(t *testing.T) {
+	tests := []struct{ name, text, expected string }{
+		{"separates a solid price", "صدهزارتومن یا 450 هزارتومان یا دومیلیون.", "صد هزار تومن یا 450 هزار تومان یا دو میلیون."},
+		{"separates a solid conjunction", "بیستو پنج سال", "بیست و پنج سال"},
+		{"writes a conjunction inside an estimate", "دو سه روز", "دو یا سه روز"},
+		{"keeps a count and a weekday", "یک دو سه چهار تا دو سه شنبه", "یک دو سه چهار تا دو سه شنبه"},
+		{"keeps other words that contain a scale", "هزاران میلیونر در هزاره سوم", "هزاران میلیونر در هزاره سوم"},
+	}
+	for _, test := range tests {
+		t.Run(test.name, func(t *testing.T) {
+			if actual := quantity.NormalizeNumberWords(test.text); actual != test.expected {
 				t.Errorf("expected %q, actual %q", test.expected, actual)
 			}
 		})
@@ -46,6 +75,13 @@ func TestParse(t *testing.T) {
 		{"reads a minus sign but not a hyphen", "-5 or 5-10", "-5|5|10"},
 		{"reads spoken Persian times", "ساعت هشت و نیم یا یه ربع به 9", "8:30|8:45"},
 		{"reads spoken English times", "half past seven or at nine fifteen", "7:30|9:15"},
+		{"reads minutes before the hour", "twenty past seven, at ten to six, ساعت ده دقیقه به 6", "7:20|5:50|5:50"},
+		{"does not read a range as a time", "at five to ten, at 10 to 6", "5|10|10|6"},
+		{"gives no value to a scale after a vague count", "several hundred thousand tomans یا ده\u200Cها هزار دلار", "tomans"},
+		{"reads a scale after a plural noun", "بلیت\u200Cها هزار تومان است", "1,000 tomans"},
+		{"gives no value to a scale after a literal number", "2,5 million tomans", "2,5|tomans"},
+		{"does not multiply by a plural scale", "در 2020 میلیون\u200Cها نفر", "2020"},
+		{"requires only the half of a dose", "half a tablet, نصف قرص, half the way", "0.5|0.5"},
 		{"reads night by the hour", "ساعت 2 شب و ساعت 10 شب و 3 شب", "2 am|10 pm|3"},
 		{"reads phone numbers whole", "+98 912 345 6789 or (415) 555-0134 or 021-88776655", "+98 912 345 6789|(415) 555-0134|021-88776655"},
 		{"reads dates", "پنجم مرداد or March 15th or 2024/03/15", "5 Mordad|March 15|2024/03/15"},
@@ -89,6 +125,7 @@ func TestCompareAccepts(t *testing.T) {
 		{"a unit that a range shares", "5 تا 10 دلار", "$5 to $10"},
 		{"a day period that stands apart", "فردا صبح ساعت 9", "tomorrow at 9 am"},
 		{"a half after the noun", "دو ساعت و نیم", "two and a half hours"},
+		{"a fraction for half a dose", "نصف قرص", "1/2 pill"},
 		{"an article for 1", "1 اتاق", "a room"},
 	}
 	for _, test := range tests {

@@ -81,7 +81,7 @@ func isWrapped(line, next string, width int) bool {
 	}
 	first, _ := utf8.DecodeRuneInString(next)
 	endsClause := persian.IsLikelyVerb(words[len(words)-1]) && !connectives[cutFirstWord(next)]
-	return length >= minFullLineLength || !unicode.IsUpper(first) && !endsClause
+	return length >= minFullLineLength || !unicode.IsUpper(first) && !pronouns[cutFirstWord(next)] && !endsClause
 }
 
 func endsWithConnective(line string) bool {

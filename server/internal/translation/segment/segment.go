@@ -121,7 +121,7 @@ func isBoundary(before, punctuation, after string) bool {
 	}
 	switch {
 	case titles[lastWord]:
-		return false
+		return lastWord == "St" && sentenceStarters[nextWord] // St is also Street.
 	case lastWord == "No" || lastWord == "no":
 		return !unicode.IsDigit(next)
 	case isAbbreviation(lastWord):
