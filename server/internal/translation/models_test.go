@@ -53,6 +53,7 @@ func TestTranslateWithTheRealModels(t *testing.T) {
 		{"drops no sentence", faen, "سلام. حال شما چطور است؟ من خوبم. ایستگاه کجاست؟ ممنون.", `^([^.?]+[.?]){5}$`},
 		{"finishes a short sentence", faen, "نمیدونم چی میگی", `^I don't know what you're (saying|talking about)$`},
 		{"translates idioms inside a message", faen, "قابلی نداره. دستت درد نکنه، عالی بود. این چنده؟", `^Don't mention it\. Thank you, .+\. How much is this\?$`},
+		{"reads opening hours as a statement", enfa, "Open 9am-5pm", `9 صبح تا 5 .*باز است`},
 		{"translates a sign", enfa, "NO ENTRY", `^ورود ممنوع$`},
 		{"restores ZWNJ", enfa, "I do not eat mushrooms.", `نمی\x{200C}خورم`},
 		{"writes standard Persian", enfa, "You broke your promises.", `را`},

@@ -24,6 +24,10 @@ var (
 	elongationPattern = regexp.MustCompile(`a{3,}|e{3,}|h{3,}|i{3,}|l{3,}|m{3,}|o{3,}|s{3,}|u{3,}|y{3,}|z{3,}`)
 	// bareHourPattern matches the end of "see you at 8", which the models read as an age.
 	bareHourPattern = regexp.MustCompile(`( at (?:[1-9]|1[0-2]))([.!?]*)$`)
+	// timeRangePattern matches the dash of "9am-5pm", which the models copy.
+	timeRangePattern = regexp.MustCompile(`(\d ?[ap]m) ?[-–] ?(\d)`)
+	// openingHoursPattern matches a sign's "Open 9am to 5pm", which the models read as a command.
+	openingHoursPattern = regexp.MustCompile(`^Open (?:from )?(\d[\d:]* ?[ap]m to )`)
 	// totalPattern matches a seller's "میشه 250 هزار تومن", which the models read as "could be".
 	totalPattern = regexp.MustCompile(`^(جمعاً? )?می[ \x{200C}]?شه (\d[^؟?]*)$`)
 	// dosePattern matches a prescription's "روزی سه بار، هر بار دو قرص", which the models read as "two pills a day".
@@ -71,7 +75,14 @@ func prepareSource(direction Direction, sentence string) string {
 	if strings.Contains(sentence, " at ") {
 		sentence = bareHourPattern.ReplaceAllString(sentence, "$1 o'clock$2")
 	}
-	return moveAttribution(rewriteProhibition(sentence))
+	return moveAttribution(rewriteProhibition(rewriteOpeningHours(sentence)))
+}
+
+func rewriteOpeningHours(sentence string) string {
+	if !strings.Contains(sentence, "am") && !strings.Contains(sentence, "pm") {
+		return sentence
+	}
+	return openingHoursPattern.ReplaceAllString(timeRangePattern.ReplaceAllString(sentence, "$1 to $2"), "It is open from $1")
 }
 
 // rewritePrescription rewords the Persian dosage instructions that the models misread.
