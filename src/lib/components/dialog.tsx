@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "@/src/lib/components/app-modal";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import {
@@ -29,15 +29,8 @@ export function Dialog({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const direction = getTextDirection(useInterfaceLanguage());
-  const isMotionReduced = useReducedMotion();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent onRequestClose={onClose}>
       <View
         style={[
           styles.scrim,
@@ -61,7 +54,7 @@ export function Dialog({
           {children}
         </ScrollView>
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

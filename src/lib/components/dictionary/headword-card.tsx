@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
+import { HeadwordRow } from "@/src/lib/components/dictionary/headword-row";
 import { WordGrammar } from "@/src/lib/components/dictionary/word-grammar";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { OfflineBadge } from "@/src/lib/components/notice";
@@ -16,7 +17,7 @@ import {
   createWordDraft,
   type FoundWord,
 } from "@/src/lib/stores/dictionary-lookup";
-import { getStartSide, getTextDirection } from "@/src/lib/text/direction";
+import { getStartSide } from "@/src/lib/text/direction";
 import { getOtherLanguage } from "@/src/lib/text/language";
 import { SPACING } from "@/src/lib/theme";
 
@@ -44,17 +45,11 @@ export function HeadwordCard({ found }: { found: FoundWord }): ReactElement {
   const targetLang = getOtherLanguage(language);
   return (
     <Card isPadded>
-      <View style={[styles.header, { direction: getTextDirection(language) }]}>
-        <View style={styles.headword}>
-          <AppText
-            role="heading"
-            language={language}
-            size="display"
-            weight="bold"
-          >
-            {entry.headword}
-          </AppText>
-          {entry.phonetic && (
+      <HeadwordRow
+        headword={entry.headword}
+        language={language}
+        pronunciation={
+          entry.phonetic && (
             <AppText
               language="en"
               color="textMuted"
@@ -63,15 +58,16 @@ export function HeadwordCard({ found }: { found: FoundWord }): ReactElement {
             >
               {entry.phonetic}
             </AppText>
-          )}
-        </View>
+          )
+        }
+      >
         {language === "en" ? (
           <PlayButton entry={entry} />
         ) : (
           <SpeakButton text={entry.headword} language={language} />
         )}
         <DraftStarButton draft={draft} />
-      </View>
+      </HeadwordRow>
       {draft.targetText !== "" && (
         <Card fill="primaryContainer" style={styles.translation}>
           <AppText language={targetLang} size="subtitle" weight="medium">
@@ -93,8 +89,6 @@ export function HeadwordCard({ found }: { found: FoundWord }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-  headword: { flex: 1 },
   translation: { padding: SPACING.md },
   badge: { flexDirection: "row" },
 });

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
+import { HeadwordRow } from "@/src/lib/components/dictionary/headword-row";
 import {
   Example,
   PartOfSpeechLabel,
@@ -20,7 +21,6 @@ import {
   createWordDraft,
   PART_OF_SPEECH_NAMES,
 } from "@/src/lib/stores/dictionary-lookup";
-import { getTextDirection } from "@/src/lib/text/direction";
 import { getOtherLanguage } from "@/src/lib/text/language";
 
 const MAX_SHOWN_SENSES = 4;
@@ -93,29 +93,24 @@ export function WordSheet(): ReactElement | null {
 
   return (
     <Sheet onClose={closeWord}>
-      <View style={[styles.header, { direction: getTextDirection(language) }]}>
-        <View style={styles.headword}>
-          <AppText
-            role="heading"
-            language={language}
-            size="display"
-            weight="bold"
-          >
-            {headword}
-          </AppText>
+      <HeadwordRow
+        headword={headword}
+        language={language}
+        pronunciation={
           <Romanization
             text={headword}
             language={language}
             reading={lookup?.entry.romanization}
           />
-        </View>
+        }
+      >
         <SpeakButton text={headword} language={language} color="textMuted" />
         {lookup && (
           <DraftStarButton
             draft={createWordDraft(language, lookup.entry, false)}
           />
         )}
-      </View>
+      </HeadwordRow>
       {lookup ? (
         <Meanings lookup={lookup} writtenForm={text} />
       ) : (
@@ -129,8 +124,3 @@ export function WordSheet(): ReactElement | null {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center" },
-  headword: { flex: 1 },
-});

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppModal } from "@/src/lib/components/app-modal";
 import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { IconButton } from "@/src/lib/components/icon-button";
@@ -31,16 +31,10 @@ export function FullScreenText({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const fontSize = getFontSize(text);
   useKeepScreenOn();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? "none" : "fade"}
-      onRequestClose={onClose}
-    >
+    <AppModal onRequestClose={onClose}>
       <View
         style={[
           styles.screen,
@@ -71,7 +65,7 @@ export function FullScreenText({
           onPress={onClose}
         />
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 
