@@ -21,6 +21,7 @@ import (
 
 	"hamzaban.app/server/internal/dictionary"
 	"hamzaban.app/server/internal/translation"
+	"hamzaban.app/server/internal/uniquelist"
 	"hamzaban.app/server/internal/webpage"
 )
 
@@ -135,7 +136,7 @@ func TestErrorCodesEqualSpecification(t *testing.T) {
 	expected := findInSpecification(t, `(?m)^        - (\w+)$`)
 	actual := []string{string(ErrorCodeWordNotFound), string(ErrorCodeInternalError)}
 	for _, mapping := range errorMappings {
-		actual = dictionary.AppendUnique(actual, string(mapping.code))
+		actual = uniquelist.Append(actual, string(mapping.code))
 	}
 	if slices.Sort(actual); !slices.Equal(actual, expected) {
 		t.Errorf("expected %v, actual %v", expected, actual)

@@ -11,6 +11,7 @@ import (
 	"hamzaban.app/server/internal/dictionary"
 	"hamzaban.app/server/internal/lexicon"
 	"hamzaban.app/server/internal/translation"
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 // The frequencies are on the scale of WordNet's tag counts, to which they are added.
@@ -60,7 +61,7 @@ func writeEnglishWords(writer Writer, tables fs.FS, pronunciations pronunciation
 	for _, group := range groupBy(rows, func(row lexicon.EnglishRow) string { return strings.ToLower(row.Headword) }) {
 		entry := dictionary.Entry{Headword: group[0].Headword, Phonetic: pronunciations.formatIPA(group[0].Headword)}
 		for _, row := range group {
-			entry.Translations = dictionary.AppendUnique(entry.Translations, row.Equivalents...)
+			entry.Translations = uniquelist.Append(entry.Translations, row.Equivalents...)
 			entry.Senses = append(entry.Senses, dictionary.Sense{
 				PartOfSpeech: expandPartOfSpeech(row.PartOfSpeech), Definition: strings.Join(row.Equivalents, "، "),
 			})
@@ -121,13 +122,13 @@ func writePersianWords(writer Writer, tables fs.FS) error {
 func buildPersianRecord(rows []lexicon.PersianRow) dictionary.Record {
 	var readings []string
 	for _, row := range rows {
-		readings = dictionary.AppendUnique(readings, row.Romanization)
+		readings = uniquelist.Append(readings, row.Romanization)
 	}
 	entry := dictionary.Entry{Headword: rows[0].Lemma, Phonetic: strings.Join(readings, ", ")}
 	for _, row := range rows {
 		for index, definition := range row.Definitions {
 			equivalents := strings.Split(strings.TrimSpace(clarificationPattern.ReplaceAllString(definition, "")), ", ")
-			entry.Translations = dictionary.AppendUnique(entry.Translations, equivalents...)
+			entry.Translations = uniquelist.Append(entry.Translations, equivalents...)
 
 			sense := dictionary.Sense{PartOfSpeech: expandPartOfSpeech(row.PartOfSpeech), Definition: definition}
 			if len(readings) > 1 {
@@ -138,9 +139,9 @@ func buildPersianRecord(rows []lexicon.PersianRow) dictionary.Record {
 			}
 			entry.Senses = append(entry.Senses, sense)
 		}
-		entry.Synonyms = dictionary.AppendUnique(entry.Synonyms, row.Synonyms...)
+		entry.Synonyms = uniquelist.Append(entry.Synonyms, row.Synonyms...)
 		for _, form := range row.Forms {
-			entry.Forms = dictionary.AppendUnique(entry.Forms, dictionary.Form(form))
+			entry.Forms = uniquelist.Append(entry.Forms, dictionary.Form(form))
 		}
 	}
 	// A definition that is only a clarification, such as "(marks the object)", has no equivalent.

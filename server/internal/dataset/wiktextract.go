@@ -11,6 +11,7 @@ import (
 	"strings"
 
 	"hamzaban.app/server/internal/dictionary"
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 const (
@@ -90,14 +91,14 @@ func writeWiktextractLine(writer Writer, line []byte) error {
 	synonyms := word.Synonyms
 	var lemmas []wiktextractLink
 	for _, sense := range word.Senses {
-		lemmas = dictionary.AppendUnique(lemmas, sense.FormOf...)
+		lemmas = uniquelist.Append(lemmas, sense.FormOf...)
 		if len(sense.FormOf) == 0 && len(sense.Glosses) > 0 {
 			entry.Senses = append(entry.Senses, sense.convert(partOfSpeech))
 			synonyms = append(synonyms, sense.Synonyms...)
 		}
 	}
 	for _, synonym := range synonyms {
-		entry.Synonyms = dictionary.AppendUnique(entry.Synonyms, synonym.Word)
+		entry.Synonyms = uniquelist.Append(entry.Synonyms, synonym.Word)
 	}
 	for _, lemma := range lemmas {
 		inflection := dictionary.Inflection{Language: word.Language, Form: word.Word, Lemma: lemma.Word, PartOfSpeech: partOfSpeech}

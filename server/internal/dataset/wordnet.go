@@ -10,6 +10,7 @@ import (
 	"strings"
 
 	"hamzaban.app/server/internal/dictionary"
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 const (
@@ -146,7 +147,7 @@ func buildWordNetRecord(senses []wordNetSense) dictionary.Record {
 			if strings.EqualFold(word, sense.lemma) {
 				entry.Headword = cmp.Or(entry.Headword, word)
 			} else if index < synonymSenseCount && sense.partOfSpeech == senses[0].partOfSpeech {
-				entry.Synonyms = dictionary.AppendUnique(entry.Synonyms, word)
+				entry.Synonyms = uniquelist.Append(entry.Synonyms, word)
 			}
 		}
 	}

@@ -3,6 +3,8 @@ package dictionary
 import (
 	"cmp"
 	"slices"
+
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 const maxSynonymCount = 12
@@ -92,9 +94,9 @@ func (e *mergedEntry) addDetails(record Record) {
 	e.Headword = cmp.Or(e.Headword, record.Entry.Headword)
 	e.Phonetic = cmp.Or(e.Phonetic, record.Entry.Phonetic)
 	e.AudioURL = cmp.Or(e.AudioURL, record.Entry.AudioURL)
-	e.Synonyms = AppendUnique(e.Synonyms, record.Entry.Synonyms...)
-	e.Translations = AppendUnique(e.Translations, record.Entry.Translations...)
-	e.Forms = AppendUnique(e.Forms, record.Entry.Forms...)
+	e.Synonyms = uniquelist.Append(e.Synonyms, record.Entry.Synonyms...)
+	e.Translations = uniquelist.Append(e.Translations, record.Entry.Translations...)
+	e.Forms = uniquelist.Append(e.Forms, record.Entry.Forms...)
 	e.frequency += record.Frequency
 	e.isCurated = e.isCurated || (record.Source != SourceWordNet && record.Source != SourceWiktionary)
 }
@@ -103,19 +105,9 @@ func (e *mergedEntry) addDetails(record Record) {
 func sortByPartOfSpeech(senses, reference []Sense) {
 	var order []string
 	for _, sense := range slices.Concat(reference, senses) {
-		order = AppendUnique(order, sense.PartOfSpeech)
+		order = uniquelist.Append(order, sense.PartOfSpeech)
 	}
 	slices.SortStableFunc(senses, func(a, b Sense) int {
 		return slices.Index(order, a.PartOfSpeech) - slices.Index(order, b.PartOfSpeech)
 	})
-}
-
-// AppendUnique appends the values that list does not hold yet.
-func AppendUnique[T comparable](list []T, values ...T) []T {
-	for _, value := range values {
-		if !slices.Contains(list, value) {
-			list = append(list, value)
-		}
-	}
-	return list
 }

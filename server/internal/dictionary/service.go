@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 var (
@@ -67,7 +69,7 @@ func (s *Service) findEntries(ctx context.Context, language Language, word strin
 		candidates = listLemmaCandidates(key)
 	}
 	for _, candidate := range candidates {
-		keys = AppendUnique(keys, candidate.key)
+		keys = uniquelist.Append(keys, candidate.key)
 	}
 	matches, err := s.store.FindRecords(ctx, language, keys, key)
 	if err != nil {

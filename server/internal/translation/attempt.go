@@ -8,6 +8,7 @@ import (
 	"hamzaban.app/server/internal/translation/placeholder"
 	"hamzaban.app/server/internal/translation/quantity"
 	"hamzaban.app/server/internal/translation/segment"
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 // missingTextPenalty makes a missing number or an empty translation outweigh the other faults, which count 1 each.
@@ -155,7 +156,7 @@ func (t *task) finishAttempt(translations []string) {
 	comparison := t.quantities.Compare(decoded, language)
 	for _, literal := range t.literals {
 		if !strings.Contains(decoded, literal.Text) {
-			lost = appendUnique(lost, literal.Text)
+			lost = uniquelist.Append(lost, literal.Text)
 		}
 	}
 	penalty += len(lost) + comparison.InventedCount + missingTextPenalty*len(comparison.Missing)

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 	"strings"
 	"sync/atomic"
 	"time"
@@ -13,6 +12,7 @@ import (
 	"hamzaban.app/server/internal/translation/placeholder"
 	"hamzaban.app/server/internal/translation/quantity"
 	"hamzaban.app/server/internal/translation/segment"
+	"hamzaban.app/server/internal/uniquelist"
 )
 
 // deadlineMargin is the time left for the response when retries stop.
@@ -178,12 +178,12 @@ func (r *Result) assembleSegment(direction Direction, planned plannedSegment) st
 		case piece.phrase != nil:
 			clause = copyFinalMarks(clause, piece.phrase.translation)
 			if note := piece.phrase.note; note != nil {
-				r.Notes = appendUnique(r.Notes, *note)
+				r.Notes = uniquelist.Append(r.Notes, *note)
 			}
 		case piece.task != nil:
 			var unverified []string
 			clause, unverified = piece.task.buildTranslation()
-			r.UnverifiedNumbers = appendUnique(r.UnverifiedNumbers, unverified...)
+			r.UnverifiedNumbers = uniquelist.Append(r.UnverifiedNumbers, unverified...)
 		}
 		if _, marks := cutFinalMarks(clause); marks == "" && index < len(clauses)-1 {
 			clause += ","
@@ -191,13 +191,4 @@ func (r *Result) assembleSegment(direction Direction, planned plannedSegment) st
 		clauses[index] = clause
 	}
 	return planned.quotes.restoreQuotes(direction, polishSentence(direction, joinClauses(clauses)))
-}
-
-func appendUnique[T comparable](list []T, items ...T) []T {
-	for _, item := range items {
-		if !slices.Contains(list, item) {
-			list = append(list, item)
-		}
-	}
-	return list
 }

@@ -42,7 +42,6 @@ const GLYPHS = {
   review: "cards-outline",
   // Voice
   speak: "volume-high",
-  speakOff: "volume-off",
   play: "play",
   stop: "stop",
   microphone: "microphone",

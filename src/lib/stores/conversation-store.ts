@@ -16,8 +16,8 @@ import {
 } from "@/src/lib/stores/request-translation";
 import type { SpeechItem, SpeechStore } from "@/src/lib/stores/speech-store";
 import type { StoreContext } from "@/src/lib/stores/store-context";
-import { canTranslate } from "@/src/lib/stores/translator-store";
 import { getOtherLanguage, type Language } from "@/src/lib/text/language";
+import { canTranslate } from "@/src/lib/text/length";
 import { normalizeText } from "@/src/lib/text/normalization";
 
 /** The key of the message that says why a turn has no translation. */

@@ -145,7 +145,7 @@ async function findStoredEntry(
   word: string,
   packLookup: DictionaryLookup | null,
 ): Promise<DictionaryEntry | null> {
-  for (const headword of [word, packLookup?.word.lemma ?? word]) {
+  for (const headword of new Set([word, packLookup?.word.lemma ?? word])) {
     const key = getDictionaryKey(language, headword);
     const cached = await caches.dictionary.get(key).catch(() => null);
     if (cached) return cached;

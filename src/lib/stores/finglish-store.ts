@@ -2,10 +2,8 @@ import { createStore, type StoreApi } from "zustand";
 
 import { suggestPersianScript } from "@/src/lib/lexicon/finglish/detection";
 import type { StoreContext } from "@/src/lib/stores/store-context";
-import {
-  isTooLong,
-  type TranslatorStore,
-} from "@/src/lib/stores/translator-store";
+import { type TranslatorStore } from "@/src/lib/stores/translator-store";
+import { isTooLong } from "@/src/lib/text/length";
 
 /** The conversion runs in a pause of typing, never on a keystroke. */
 const TYPING_PAUSE_MS = 300;

@@ -10,12 +10,10 @@ import { PARAGRAPH_BREAK } from "@/src/lib/stores/reader-rules";
 import type { ReaderInput, ReaderStore } from "@/src/lib/stores/reader-store";
 import type { StoreContext } from "@/src/lib/stores/store-context";
 import { type FileProblem, readTextFile } from "@/src/lib/stores/text-file";
-import {
-  isTooLong,
-  type TranslatorStore,
-} from "@/src/lib/stores/translator-store";
+import { type TranslatorStore } from "@/src/lib/stores/translator-store";
 import { isWebAddress } from "@/src/lib/text/import-link";
 import { detectLanguage, type Language } from "@/src/lib/text/language";
+import { isTooLong } from "@/src/lib/text/length";
 
 export type ImportOption = "file" | "web" | "message";
 

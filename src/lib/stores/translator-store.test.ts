@@ -1,7 +1,7 @@
 import type { FakeServices } from "@/dev/fakes/fake-services";
 import { createEntry } from "@/dev/fakes/sample-records";
 import { createStores, type Stores } from "@/src/lib/stores/create-stores";
-import { canTranslate } from "@/src/lib/stores/translator-store";
+import { canTranslate } from "@/src/lib/text/length";
 import { createServicesWith, launchStores } from "@/tests/support/services";
 
 function submitText({ translator }: Stores, text: string): Promise<void> {

@@ -10,7 +10,7 @@ import {
 import type { EntryDraft } from "@/src/lib/stores/saved-store";
 import type { StoreContext } from "@/src/lib/stores/store-context";
 import { getOtherLanguage, type Language } from "@/src/lib/text/language";
-import { countCodePoints, MAX_TEXT_LENGTH } from "@/src/lib/text/length";
+import { canTranslate } from "@/src/lib/text/length";
 import { normalizeText } from "@/src/lib/text/normalization";
 
 export type TranslatorOutput =
@@ -46,14 +46,6 @@ interface TranslatorState extends TranslatorInput {
 export type TranslatorStore = StoreApi<TranslatorState>;
 
 const NO_OUTPUT: TranslatorOutput = { status: "none" };
-
-export function isTooLong(text: string): boolean {
-  return countCodePoints(text) > MAX_TEXT_LENGTH;
-}
-
-export function canTranslate(text: string): boolean {
-  return !isTooLong(text) && normalizeText(text) !== "";
-}
 
 function getDefaultSourceLanguage({ defaultDirection }: Settings): Language {
   return defaultDirection === "fa-en" ? "fa" : "en";

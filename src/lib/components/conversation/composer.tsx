@@ -10,8 +10,11 @@ import { IconButton } from "@/src/lib/components/icon-button";
 import { Notice } from "@/src/lib/components/notice";
 import { PillField } from "@/src/lib/components/text-field";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
-import { canTranslate } from "@/src/lib/stores/translator-store";
-import { countCodePoints, MAX_TEXT_LENGTH } from "@/src/lib/text/length";
+import {
+  canTranslate,
+  countCodePoints,
+  MAX_TEXT_LENGTH,
+} from "@/src/lib/text/length";
 import { SPACING } from "@/src/lib/theme";
 
 const SPEAKERS = ["en", "fa"] as const;

@@ -8,8 +8,11 @@ import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
 import { getSelectedText } from "@/src/lib/stores/importer-store";
-import { canTranslate, isTooLong } from "@/src/lib/stores/translator-store";
-import { MAX_TEXT_LENGTH } from "@/src/lib/text/length";
+import {
+  canTranslate,
+  isTooLong,
+  MAX_TEXT_LENGTH,
+} from "@/src/lib/text/length";
 import { SPACING } from "@/src/lib/theme";
 
 const LIMIT_VALUES = { limit: MAX_TEXT_LENGTH };

@@ -6,8 +6,7 @@ import { Suggestion } from "@/src/lib/components/translate/suggestion";
 import { SwapPrompt } from "@/src/lib/components/translate/swap-prompt";
 import { useOpenReader } from "@/src/lib/hooks/use-open-reader";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
-import { isTooLong } from "@/src/lib/stores/translator-store";
-import { MAX_TEXT_LENGTH } from "@/src/lib/text/length";
+import { isTooLong, MAX_TEXT_LENGTH } from "@/src/lib/text/length";
 
 function ReaderSuggestion(): ReactElement {
   const { t } = useTranslation();

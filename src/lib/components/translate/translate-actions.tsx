@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/src/lib/components/button";
 import { DictationButton } from "@/src/lib/components/voice/dictation-button";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
-import { canTranslate } from "@/src/lib/stores/translator-store";
+import { canTranslate } from "@/src/lib/text/length";
 import { SPACING } from "@/src/lib/theme";
 
 export function TranslateActions({
