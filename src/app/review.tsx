@@ -8,6 +8,7 @@ import { ReviewSummary } from "@/src/lib/components/review/review-summary";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { SectionHeading } from "@/src/lib/components/section-heading";
 import { TranslationAnnotations } from "@/src/lib/components/translation/annotations";
+import { WordByWordNotice } from "@/src/lib/components/translation/word-by-word-notice";
 import type { TranslationEntry } from "@/src/lib/data/records";
 import { useReview } from "@/src/lib/hooks/use-review";
 
@@ -62,6 +63,7 @@ export default function ReviewScreen(): ReactElement {
               text={entry.targetText}
               language={entry.targetLang}
             />
+            <WordByWordNotice entry={entry} />
             <TranslationAnnotations
               notes={entry.notes}
               unverifiedNumbers={entry.unverifiedNumbers}

@@ -5,6 +5,7 @@ import {
   launchApp,
   launchInPersianDirection,
   pressControl,
+  restartApp,
   setOnline,
   translateText,
   typeText,
@@ -28,6 +29,17 @@ test("offline, words that are no phrase are labelled word by word", async () => 
   await setOnline(await launchApp(), false);
 
   await translateText("blue wooden door");
+
+  expect(screen.getByText(/^Word by word/)).toBeOnTheScreen();
+});
+
+test("a word-by-word result keeps its label in Detail", async () => {
+  const services = await launchApp();
+  await setOnline(services, false);
+  await translateText("blue wooden door");
+  await restartApp(services, "/saved");
+
+  await pressControl(/^blue wooden door/);
 
   expect(screen.getByText(/^Word by word/)).toBeOnTheScreen();
 });

@@ -3,7 +3,6 @@ import type {
   SavedRecords,
   TranslationEntry,
 } from "@/src/lib/data/records";
-import { translateOffline } from "@/src/lib/lexicon/offline-translation";
 import type { Translation } from "@/src/lib/stores/request-translation";
 import {
   detectLanguage,
@@ -34,13 +33,6 @@ export function getEntryTurns(
   entryId: string | undefined,
 ): ConversationTurn[] {
   return turns.filter((turn) => turn.entryId === entryId);
-}
-
-/** Whether the turn's translation is the word pack's gloss of each word, not a translation of the whole. */
-export function isWordByWord(turn: ConversationTurn): boolean {
-  if (!turn.offline) return false;
-  const match = translateOffline(turn.original, turn.speaker);
-  return match?.kind === "word-by-word" && match.targetText === turn.translated;
 }
 
 /** Returns the records that append an untranslated turn to the open conversation, or start one as `newEntryId`. */

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +9,7 @@ import { Skeleton } from "@/src/lib/components/skeleton";
 import { TranslationAnnotations } from "@/src/lib/components/translation/annotations";
 import type { ConversationTurn } from "@/src/lib/data/records";
 import { useStoreActions, useStoreState } from "@/src/lib/hooks/use-stores";
-import { isWordByWord } from "@/src/lib/stores/conversation-rules";
+import { useIsWordByWord } from "@/src/lib/hooks/use-word-by-word";
 import { SPACING } from "@/src/lib/theme";
 
 interface TurnProps {
@@ -68,7 +68,12 @@ export function TurnNotes({
   explainsPersian = true,
 }: TurnProps & { explainsPersian?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const isGloss = useMemo(() => isWordByWord(turn), [turn]);
+  const isGloss = useIsWordByWord({
+    sourceLang: turn.speaker,
+    sourceText: turn.original,
+    targetText: turn.translated,
+    offline: turn.offline ?? false,
+  });
   const isOnline = useStoreState("network", (state) => state.isOnline);
   const persianText = turn.speaker === "fa" ? turn.original : turn.translated;
   return (

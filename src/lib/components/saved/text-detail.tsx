@@ -8,6 +8,7 @@ import { EntryMetadata } from "@/src/lib/components/saved/entry-summary";
 import { Screen, ScreenScrollView } from "@/src/lib/components/screen";
 import { ResultCard } from "@/src/lib/components/translation/result-card";
 import { TextCard } from "@/src/lib/components/translation/text-card";
+import { WordByWordNotice } from "@/src/lib/components/translation/word-by-word-notice";
 import type { TranslationEntry } from "@/src/lib/data/records";
 import { useStoreActions } from "@/src/lib/hooks/use-stores";
 
@@ -36,7 +37,9 @@ export function TextDetail({
     >
       <ScreenScrollView>
         <TextCard text={sourceText} language={sourceLang} />
-        <ResultCard result={entry} />
+        <ResultCard result={entry}>
+          <WordByWordNotice entry={entry} />
+        </ResultCard>
         <EntryMetadata entry={entry} turnCount={0} />
       </ScreenScrollView>
     </Screen>
